@@ -1,0 +1,110 @@
+import {
+  addDays,
+  formatInstant,
+  getLocalDate,
+  getTimeOfDay,
+  getWindowPhase,
+  HOUR_MS,
+  MINUTE_MS,
+  type SignUpInput,
+} from '@campus/domain';
+import * as areaService from '../../src/features/areas/area-service.ts';
+import type { Actor } from '../../src/features/auth/auth-repository.ts';
+import { hashPassword } from '../../src/features/auth/password-hashing.ts';
+import * as reviewService from '../../src/features/reviews/review-service.ts';
+import * as sessionService from '../../src/features/sessions/session-service.ts';
+import * as userRepository from '../../src/features/users/user-repository.ts';
+import type { ServerContext } from '../../src/server-context.ts';
+import { DEMO_ADMINISTRATOR, DEMO_PASSWORD, DEMO_STUDENTS } from './demo-accounts.ts';
+import { DEMO_AREAS, ENGINEERING_HALL } from './demo-areas.ts';
+import { submitDemoCheckIn } from './demo-check-ins.ts';
+
+async function ensureAccount(
+  context: ServerContext,
+  profile: Omit<SignUpInput, 'password'>,
+  isAdmin = false,
+): Promise<Actor> {
+  const user =
+    (await userRepository.findUserByEmail(context.database, profile.email)) ??
+    (await userRepository.insertUser(context.database, {
+      ...profile,
+      isAdmin,
+      isEmailVerified: true,
+      passwordHash: await hashPassword(DEMO_PASSWORD),
+      createdAt: new Date(context.clock.getNowMs()),
+    }));
+  if (!user) throw new Error(`demo account ${profile.email} was created by another process`);
+  return { userId: user.id, authSessionId: user.id, isAdmin };
+}
+
+async function seedPastSessions(
+  context: ServerContext,
+  administrator: Actor,
+  students: Actor[],
+): Promise<void> {
+  const today = getLocalDate(context.clock.getNowMs(), context.campusTimeZone);
+  for (const [areaIndex, areaInput] of DEMO_AREAS.entries()) {
+    const area = await areaService.createArea(context, areaInput);
+    const date = addDays(today, -1 - areaIndex);
+    const session = await sessionService.createSession(context, administrator, {
+      areaId: area.id,
+      date,
+      startTime: '08:00',
+      endTime: '09:40',
+    });
+    for (const [studentIndex, { userId }] of students.entries()) {
+      const { id } = await submitDemoCheckIn(context, {
+        session,
+        userId,
+        studentIndex,
+        minutesAfterStart: (studentIndex * 5 + areaIndex * 3) % 20,
+        uploadDelayMs: studentIndex === areaIndex + 4 ? 5 * HOUR_MS : 0,
+      });
+      if (studentIndex === areaIndex - 2) {
+        await reviewService.rejectCheckIn(
+          context,
+          administrator,
+          id,
+          'Your face is not visible in the photo.',
+        );
+      }
+    }
+  }
+}
+
+async function ensureOpenSession(context: ServerContext, administrator: Actor): Promise<void> {
+  const nowMs = context.clock.getNowMs();
+  const date = getLocalDate(nowMs, context.campusTimeZone);
+  const { items: areas } = await areaService.listAreas(context);
+  const area =
+    areas.find(({ name, active }) => active && name === ENGINEERING_HALL.name) ??
+    (await areaService.createArea(context, ENGINEERING_HALL));
+  const { items: sessions } = await sessionService.listStaffSessions(context, date);
+  if (
+    sessions.some(
+      (session) =>
+        session.areaId === area.id && !session.isCancelled && getWindowPhase(session, nowMs) === 'open',
+    )
+  )
+    return;
+
+  const getTimeWithinToday = (timeMs: number, limit: string): string =>
+    getLocalDate(timeMs, context.campusTimeZone) === date
+      ? getTimeOfDay(formatInstant(new Date(timeMs), context.campusTimeZone))
+      : limit;
+  await sessionService.createSession(context, administrator, {
+    areaId: area.id,
+    date,
+    startTime: getTimeWithinToday(nowMs - 10 * MINUTE_MS, '00:00'),
+    endTime: getTimeWithinToday(nowMs + 3 * HOUR_MS, '23:59'),
+  });
+}
+
+/** Adds the demo campus to an empty database, and a session that is open now to any database. */
+export async function seedDemoCampus(context: ServerContext): Promise<void> {
+  const administrator = await ensureAccount(context, DEMO_ADMINISTRATOR, true);
+  const students = await Promise.all(DEMO_STUDENTS.map((student) => ensureAccount(context, student)));
+  const { items: areas } = await areaService.listAreas(context);
+  if (areas.length === 0) await seedPastSessions(context, administrator, students);
+  await ensureOpenSession(context, administrator);
+}

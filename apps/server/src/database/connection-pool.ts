@@ -1,0 +1,56 @@
+import { SECOND_MS } from '@campus/domain';
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import { ApiError } from '../api-error.ts';
+
+const MAX_CONNECTION_COUNT = 10;
+const CONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
+const FOREIGN_KEY_VIOLATION = '23503';
+// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention, system error.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|58)/;
+
+function throwUnavailable(cause: unknown): never {
+  throw new ApiError('service_unavailable', 'database is unavailable', { cause });
+}
+
+function translateQueryError(error: unknown): never {
+  if (!(error instanceof pg.DatabaseError) || TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? ''))
+    throwUnavailable(error);
+  if (error.code === FOREIGN_KEY_VIOLATION) {
+    throw new ApiError('not_found', `row referenced by ${error.constraint} does not exist`, { cause: error });
+  }
+  throw error;
+}
+
+function createTypeOverrides(): pg.CustomTypesConfig {
+  const types = new pg.TypeOverrides();
+  // By default pg parses a date as local midnight, and leaves a bigint as text.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  return types;
+}
+
+/** Creates a pool whose transient failures reject with the ApiError `service_unavailable`. */
+export function createConnectionPool(databaseUrl: string): PostgresPool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: createTypeOverrides(),
+  });
+  // An "error" event without a listener ends the process. The pool replaces the broken connection by itself.
+  const ignoreConnectionError = (): void => undefined;
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+
+  return {
+    options: pool.options,
+    async connect() {
+      const client = await pool.connect().catch(throwUnavailable);
+      const query = (text: string, values: unknown[]): Promise<unknown> =>
+        client.query(text, values).catch(translateQueryError);
+      return { query, release: () => client.release() } as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}

@@ -1,0 +1,9 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from './tables/account-tables.ts';
+import type { AttendanceTables } from './tables/attendance-tables.ts';
+import type { SyncTables } from './tables/sync-tables.ts';
+
+export type Tables = AccountTables & AttendanceTables & SyncTables;
+
+/** The connection pool or a transaction; repositories accept either. */
+export type Database = Kysely<Tables>;

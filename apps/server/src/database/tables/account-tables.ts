@@ -1,0 +1,29 @@
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    passwordHash: string;
+    fullName: string;
+    studentNumber: string;
+    programme: string | null;
+    photoKey: string | null;
+    isAdmin: Generated<boolean>;
+    isEmailVerified: Generated<boolean>;
+    createdAt: Date;
+  };
+  authSessions: {
+    id: Generated<string>;
+    /** Null after the account was deleted. */
+    userId: string | null;
+    refreshTokenHash: Buffer;
+    previousRefreshTokenHash: Buffer | null;
+    expiresAt: Date;
+  };
+  attemptCounters: {
+    keyHash: Buffer;
+    attemptCount: number;
+    expiresAt: Date;
+  };
+}

@@ -1,0 +1,48 @@
+import { hash } from 'node:crypto';
+import { sql } from 'kysely';
+import { ApiError } from '../../api-error.ts';
+import type { Database } from '../../database/schema.ts';
+import type { ServerContext } from '../../server-context.ts';
+
+export interface AttemptLimit {
+  action: string;
+  maxAttemptCount: number;
+  windowMs: number;
+}
+
+function hashKey(limit: AttemptLimit, email: string): Buffer {
+  return hash('sha256', `${limit.action}:${email}`, 'buffer');
+}
+
+/** Counts an attempt before it is evaluated, so that parallel requests cannot exceed the limit. */
+export async function consumeAttempt(
+  { database, clock }: ServerContext,
+  limit: AttemptLimit,
+  email: string,
+): Promise<void> {
+  const nowMs = clock.getNowMs();
+  const isExpired = sql`attempt_counters.expires_at <= ${new Date(nowMs)}`;
+  const { attemptCount, expiresAt } = await database
+    .insertInto('attemptCounters')
+    .values({ keyHash: hashKey(limit, email), attemptCount: 1, expiresAt: new Date(nowMs + limit.windowMs) })
+    .onConflict((conflict) =>
+      conflict.column('keyHash').doUpdateSet({
+        attemptCount: sql`case when ${isExpired} then 1 else attempt_counters.attempt_count + 1 end`,
+        expiresAt: sql`case when ${isExpired} then excluded.expires_at else attempt_counters.expires_at end`,
+      }),
+    )
+    .returning(['attemptCount', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+  if (attemptCount > limit.maxAttemptCount) {
+    const message = `${limit.action} allows ${limit.maxAttemptCount} attempts until ${expiresAt.toISOString()}`;
+    throw new ApiError('too_many_attempts', message);
+  }
+}
+
+export async function resetAttempts(database: Database, limit: AttemptLimit, email: string): Promise<void> {
+  await database.deleteFrom('attemptCounters').where('keyHash', '=', hashKey(limit, email)).execute();
+}
+
+export async function deleteExpiredAttempts(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('attemptCounters').where('expiresAt', '<=', now).execute();
+}

@@ -1,0 +1,17 @@
+import type { User } from '@campus/domain';
+import type { UserRow } from './user-repository.ts';
+
+export function toUser(row: UserRow): User {
+  return {
+    id: row.id,
+    email: row.email,
+    fullName: row.fullName,
+    studentNumber: row.studentNumber,
+    programme: row.programme,
+    // The key makes the URL change with the photo, which invalidates the app's cached copy.
+    photoUrl: row.photoKey && `/users/${row.id}/photo?key=${row.photoKey}`,
+    isAdmin: row.isAdmin,
+    isEmailVerified: row.isEmailVerified,
+    createdAt: row.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,45 @@
+import type { FastifyRequest } from 'fastify';
+import { ApiError } from '../api-error.ts';
+
+const MAX_FILE_BYTES = 10 * 1024 * 1024;
+const LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fieldSize: 16 * 1024, fields: 8 };
+
+interface MultipartForm {
+  fields: Map<string, string>;
+  files: Map<string, Buffer>;
+}
+
+async function readParts(request: FastifyRequest): Promise<MultipartForm> {
+  const form: MultipartForm = { fields: new Map(), files: new Map() };
+  for await (const part of request.parts({ limits: LIMITS })) {
+    if (part.type === 'file') form.files.set(part.fieldname, await part.toBuffer());
+    // The plugin has already parsed a field whose content type is application/json.
+    else
+      form.fields.set(
+        part.fieldname,
+        typeof part.value === 'string' ? part.value : JSON.stringify(part.value),
+      );
+  }
+  return form;
+}
+
+/** Reads a multipart body with text fields and at most one file of 10 MB into memory. */
+export async function readMultipartForm(request: FastifyRequest): Promise<MultipartForm> {
+  if (!request.isMultipart()) {
+    throw new ApiError('unsupported_media_type', 'Content-Type must be multipart/form-data');
+  }
+  try {
+    return await readParts(request);
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new ApiError('payload_too_large', `file must be at most ${MAX_FILE_BYTES} bytes`);
+    }
+    throw new ApiError('invalid_request', `multipart body is malformed: ${String(error)}`);
+  }
+}
+
+export function requireFile(form: MultipartForm, field: string): Buffer {
+  const file = form.files.get(field);
+  if (!file) throw new ApiError('invalid_request', `${field}: file part is missing`, { details: { field } });
+  return file;
+}

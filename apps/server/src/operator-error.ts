@@ -1,0 +1,13 @@
+/** A failure that the operator can correct, such as an invalid variable. It is printed without a stack trace. */
+export class OperatorError extends Error {}
+
+/** Runs an entry point, and exits with status 1 and a one-line message on an OperatorError. */
+export async function runEntryPoint(main: () => Promise<void>): Promise<void> {
+  try {
+    await main();
+  } catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}

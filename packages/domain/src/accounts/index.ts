@@ -1,0 +1,3 @@
+export * from './account-errors.ts';
+export * from './auth-schemas.ts';
+export * from './user-schemas.ts';

@@ -1,0 +1,2 @@
+export * from './error-codes.ts';
+export * from './page-schemas.ts';

@@ -1,0 +1,6 @@
+export * from './area-schemas.ts';
+export * from './attendance-errors.ts';
+export * from './check-in-rules.ts';
+export * from './check-in-schemas.ts';
+export * from './coordinate-text.ts';
+export * from './session-schemas.ts';

@@ -1,0 +1,45 @@
+import { DateTime } from 'luxon';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export interface Clock {
+  getNowMs(): number;
+}
+
+function requireValid(dateTime: DateTime<true> | DateTime<false>): DateTime<true> {
+  if (!dateTime.isValid) throw new RangeError(dateTime.invalidExplanation ?? dateTime.invalidReason);
+  return dateTime;
+}
+
+/** Returns the YYYY-MM-DD date of `timeMs` in `timeZone`, which defaults to the system's zone. */
+export function getLocalDate(timeMs: number, timeZone?: string): string {
+  return requireValid(DateTime.fromMillis(timeMs, { zone: timeZone })).toISODate();
+}
+
+/** Adds `dayCount` calendar days, which may be negative, to a YYYY-MM-DD date. */
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the instant at which clocks in `timeZone` show `time` (HH:mm) on `date` (YYYY-MM-DD). */
+export function resolveLocalTime(date: string, time: string, timeZone: string): Date {
+  return requireValid(DateTime.fromISO(`${date}T${time}`, { zone: timeZone })).toJSDate();
+}
+
+/** Formats ISO 8601 with the UTC offset of `timeZone`, so that the reader needs no time zone database. */
+export function formatInstant(instant: Date, timeZone: string): string {
+  return requireValid(DateTime.fromJSDate(instant, { zone: timeZone })).toISO();
+}
+
+/** Returns the HH:mm part of an ISO 8601 instant, in the instant's own UTC offset. */
+export function getTimeOfDay(instant: string): string {
+  return instant.slice(11, 16);
+}
+
+/** Returns the YYYY-MM-DD part of an ISO 8601 instant, in the instant's own UTC offset. */
+export function getCalendarDate(instant: string): string {
+  return instant.slice(0, 10);
+}

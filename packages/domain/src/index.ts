@@ -1,0 +1,5 @@
+export * from './accounts/index.ts';
+export * from './api/index.ts';
+export * from './attendance/index.ts';
+export * from './common/index.ts';
+export * from './sync/index.ts';

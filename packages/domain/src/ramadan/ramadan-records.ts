@@ -1,0 +1,1 @@
+export const RAMADAN_RECORD_SCHEMAS = {};

@@ -1,0 +1,2 @@
+export * from './personal-record.ts';
+export * from './record-data-schemas.ts';
