@@ -8,6 +8,9 @@ import { OperatorError } from '../src/operator-error.ts';
 const LINUX_SOCKET_DIRECTORY = '/var/run/postgresql';
 const MACOS_SOCKET_DIRECTORY = '/tmp';
 
+export const DEVELOPMENT_DATABASE_NAME =
+  URL.parse(process.env.DATABASE_URL ?? '')?.pathname.slice(1) || 'campus_development';
+
 function getServerUrl(): string {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   const host = existsSync(LINUX_SOCKET_DIRECTORY) ? LINUX_SOCKET_DIRECTORY : MACOS_SOCKET_DIRECTORY;

@@ -8,22 +8,19 @@ import { startServer } from '../src/start-server.ts';
 import { createConsoleMailSender } from './console-mail-sender.ts';
 import { formatDemoAccounts } from './demo/demo-accounts.ts';
 import { seedDemoCampus } from './demo/seed-demo-campus.ts';
-import { ensureDatabase } from './local-databases.ts';
+import { DEVELOPMENT_DATABASE_NAME, ensureDatabase } from './local-databases.ts';
 import { allowPreviewOrigins } from './preview-cors.ts';
 
-const DEFAULT_DATABASE_NAME = 'campus_development';
-
 await runEntryPoint(async () => {
-  const databaseName = URL.parse(process.env.DATABASE_URL ?? '')?.pathname.slice(1) || DEFAULT_DATABASE_NAME;
   const variables = parseVariables(serverVariablesSchema, {
     // A new secret only expires access tokens; refresh tokens do not depend on it.
     JWT_SECRET: randomBytes(32).toString('hex'),
     CAMPUS_TIME_ZONE: 'Asia/Jakarta',
     ...process.env,
-    DATABASE_URL: await ensureDatabase(databaseName),
+    DATABASE_URL: await ensureDatabase(DEVELOPMENT_DATABASE_NAME),
   });
   const photoDirectory =
-    process.env.PHOTO_DIRECTORY ?? join(import.meta.dirname, '../../../.data', databaseName);
+    process.env.PHOTO_DIRECTORY ?? join(import.meta.dirname, '../../../.data', DEVELOPMENT_DATABASE_NAME);
   const adapters = {
     photoStore: await createFilePhotoStore(photoDirectory),
     mailSender: createConsoleMailSender(),

@@ -12,6 +12,7 @@ export const ERROR_STATUSES = {
   request_timeout: 408,
   payload_too_large: 413,
   unsupported_media_type: 415,
+  run_too_long: 422,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,

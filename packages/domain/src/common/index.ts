@@ -1,3 +1,4 @@
 export * from './coordinates.ts';
 export * from './field-schemas.ts';
+export * from './language.ts';
 export * from './time.ts';

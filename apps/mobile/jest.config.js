@@ -1,0 +1,37 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'lucide-react-native',
+  'gifted-charts-core',
+  'kysely',
+  'adhan',
+  'p-limit',
+  'yocto-queue',
+  '@tabby_ai',
+  'fraction.js',
+];
+
+// Screens format dates in the phone's time zone.
+process.env.TZ = 'Asia/Jakarta';
+
+function createProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/{src,native}/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 180_000 };

@@ -1,0 +1,1 @@
+export { NewAreaScreen as default } from '../../../../features/areas/area-form-screen';

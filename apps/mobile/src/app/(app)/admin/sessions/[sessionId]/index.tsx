@@ -1,0 +1,1 @@
+export { SessionReviewScreen as default } from '../../../../../features/reviews/session-review-screen';

@@ -1,0 +1,5 @@
+import { CORE_MIGRATION } from './001-core';
+import { ATTENDANCE_MIGRATION } from './002-attendance';
+
+/** The SQL statements of each schema version, oldest first. Append only: `user_version` counts the applied ones. */
+export const MIGRATIONS: string[][] = [CORE_MIGRATION, ATTENDANCE_MIGRATION];

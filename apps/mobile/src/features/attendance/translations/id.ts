@@ -1,0 +1,47 @@
+import type { en } from './en';
+
+export const id: typeof en = {
+  title: 'Presensi',
+  admin: 'Admin',
+  checkIn: 'Presensi sekarang',
+  checkInAgain: 'Ulangi presensi',
+  openNow: 'Sedang dibuka',
+  timeLeft: 'Ditutup dalam {{duration}}',
+  minutesLeft: 'mnt lagi',
+  hoursLeft: 'jam lagi',
+  opensIn: 'Dibuka {{duration}} lagi',
+  today: 'Hari ini',
+  alsoToday: 'Sesi lain hari ini',
+  history: 'Riwayat',
+  photo: 'Foto presensi',
+  status: {
+    none: 'Belum presensi',
+    pending_upload: 'Menunggu unggah',
+    accepted: 'Sudah presensi',
+    rejected: 'Ditolak',
+    refused: 'Tidak diterima',
+    cancelled: 'Dibatalkan',
+  },
+  noSessions: {
+    title: 'Tidak ada sesi hari ini',
+    message: 'Sesi muncul di sini pada hari pelaksanaannya.',
+    next: 'Berikutnya: {{title}}, {{date}} pukul {{time}}',
+  },
+  noHistory: { title: 'Belum ada presensi', message: 'Setiap presensi muncul di sini beserta fotonya.' },
+  interrupted: {
+    title: 'Presensimu terhenti',
+    message: 'Aplikasi tertutup saat kamera terbuka, dan {{title}} masih dibuka.',
+    action: 'Lanjutkan presensi',
+  },
+  detail: {
+    title: 'Presensi',
+    area: 'Area',
+    time: 'Waktu',
+    distance: 'Jarak dari pusat',
+    distanceValue: '{{distance}} dari {{radius}}',
+    accuracy: 'Akurasi lokasi',
+    accepted: 'Kehadiranmu sudah tercatat.',
+    pending:
+      'Tersimpan di ponsel ini dan akan terunggah sendiri. Sambungkan internet dalam 24 jam agar dihitung.',
+  },
+};

@@ -1,0 +1,52 @@
+import type { AttendanceSession } from '@campus/domain';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { RADII } from '../../ui/tokens';
+import { getSessionSubtitle, getSessionTitle } from '../attendance/session-labels';
+
+const STAGES = ['location', 'photo', 'upload'] as const;
+type Stage = (typeof STAGES)[number];
+
+function StageIndicator({ stage }: { stage: Stage }): ReactNode {
+  const { t } = useTranslation('checkIn');
+  const { colors } = useTheme();
+  const currentIndex = STAGES.indexOf(stage);
+  return (
+    <Row accessible aria-label={t('stepProgress', { step: currentIndex + 1 })} gap={8} align="flex-start">
+      {STAGES.map((name, index) => (
+        <Column key={name} flex={1} gap={8}>
+          <View
+            style={{
+              height: 4,
+              borderRadius: RADII.full,
+              backgroundColor: index <= currentIndex ? colors.accent : colors.divider,
+            }}
+          />
+          <Text variant="captionStrong" color={index === currentIndex ? 'accent' : 'textSecondary'}>
+            {t(`steps.${name}`)}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+interface StepFrameProps extends PropsWithChildren {
+  session: AttendanceSession;
+  stage?: Stage;
+  footer?: ReactNode;
+}
+
+export function StepFrame({ session, stage, footer, children }: StepFrameProps): ReactNode {
+  return (
+    <Screen title={getSessionTitle(session)} subtitle={getSessionSubtitle(session)} footer={footer}>
+      {stage && <StageIndicator stage={stage} />}
+      {children}
+    </Screen>
+  );
+}

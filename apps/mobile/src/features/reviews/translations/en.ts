@@ -1,0 +1,32 @@
+export const en = {
+  title: 'Session',
+  checkedIn: 'Checked in',
+  photoOf: 'Photo of {{name}}',
+  empty: { title: 'No check-ins yet', message: 'Photos appear here as students check in.' },
+  flags: {
+    clock_skew: {
+      label: 'Wrong clock',
+      explanation: 'The phone’s clock was more than 2 minutes off. The time shown is corrected.',
+    },
+    late_upload: {
+      label: 'Late upload',
+      explanation: 'Uploaded {{receivedAt}}, after the session closed, so its time comes from the phone.',
+    },
+    shared_device: {
+      label: 'Shared phone',
+      explanation: 'Another account checked in to this session from the same phone.',
+    },
+    duplicate_photo: {
+      label: 'Reused photo',
+      explanation: 'An earlier check-in has exactly the same photo.',
+    },
+    unreadable_photo: { label: 'Unreadable photo', explanation: 'The photo’s file is damaged.' },
+  },
+  rejection: {
+    action: 'Reject',
+    title: 'Reject check-in',
+    reason: 'Reason',
+    reasonHint: 'The student sees this, and can check in again while the session is open.',
+    done: 'Check-in rejected',
+  },
+};

@@ -1,0 +1,27 @@
+export const en = {
+  title: 'Sessions',
+  newSession: 'New session',
+  editSession: 'Edit session',
+  saved: 'Session saved',
+  phase: { upcoming: 'Upcoming', open: 'Open', closed: 'Closed', cancelled: 'Cancelled' },
+  checkInCount_one: '{{count, number}} check-in',
+  checkInCount_other: '{{count, number}} check-ins',
+  empty: { title: 'No sessions on this day', message: 'Choose another day, or add a session.' },
+  noAreas: {
+    title: 'An area comes first',
+    message: 'A session needs an area in which students check in.',
+    action: 'Add an area',
+  },
+  area: 'Area',
+  date: 'Date',
+  startTime: 'Start',
+  endTime: 'End',
+  endTimeRule: 'The end must be after the start',
+  cancellation: {
+    action: 'Cancel session',
+    title: 'Cancel this session?',
+    keep: 'Keep session',
+    done: 'Session cancelled',
+    message: 'Nobody can check in any more, and its check-ins no longer count. This can’t be undone.',
+  },
+};

@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../runtime/runtime-context';
+import { useTheme } from '../ui/theme';
+import { ToastHost } from '../ui/toast';
+
+export function RootLayout(): ReactNode {
+  const { colors, isDark } = useTheme();
+  const { user, scope } = useStore(useRuntime().accounts.store);
+  const navigationTheme = isDark ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationThemeProvider
+      value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background: colors.background } }}
+    >
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={scope !== null} redirectTo="sign-in">
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={user === null} redirectTo="(app)">
+          <Stack.Screen name="sign-in" />
+          <Stack.Screen name="sign-up" />
+        </Stack.Protected>
+      </Stack>
+      <ToastHost />
+    </NavigationThemeProvider>
+  );
+}

@@ -1,0 +1,65 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/text';
+import { useTheme } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
+import { getRouteAccent } from './route-accent';
+
+export const TABS = [
+  { routeName: 'index', labelKey: 'tabs.attendance', icon: MapPinCheck },
+  { routeName: 'profile', labelKey: 'tabs.profile', icon: UserRound },
+] as const;
+
+export function TabBar({ state, insets, navigateToTab }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Row
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, backgroundColor: colors.surface, borderColor: colors.divider },
+      ]}
+    >
+      {state.routes.map((route, index) => {
+        const tab = TABS.find(({ routeName }) => routeName === route.name);
+        if (!tab) return null;
+        const accent = getRouteAccent(route.name);
+        const isSelected = index === state.index;
+        const color = isSelected ? accent : 'textSecondary';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigateToTab(route.key)}
+            style={styles.tab}
+          >
+            <View
+              style={[
+                styles.indicator,
+                { backgroundColor: isSelected ? colors[`${accent}Tint`] : colors.surface },
+              ]}
+            >
+              <tab.icon size={22} color={colors[color]} />
+            </View>
+            <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {t(tab.labelKey)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: 4, borderTopWidth: StyleSheet.hairlineWidth },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 8 },
+  indicator: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: 15 },
+});
