@@ -1,6 +1,7 @@
 import { Paths } from 'expo-file-system';
 import type { DeviceServices } from '../src/device/device-services';
 import { createCameraAdapter } from './camera-adapter';
+import { createRunServices } from './create-run-services';
 import { NativeDateTimePicker } from './date-time-picker';
 import { createDialogAdapter } from './dialog-adapter';
 import { createFilePickerAdapter } from './file-picker-adapter';
@@ -9,6 +10,7 @@ import { createHapticsAdapter } from './haptics-adapter';
 import { createLocationAdapter } from './location-adapter';
 import { isMapAvailable } from './map-availability';
 import { createNetworkAdapter } from './network-adapter';
+import { createNotificationAdapter } from './notification-adapter';
 import { NativePointPickerMap } from './point-picker-map';
 import { createSecureStoreAdapter } from './secure-store-adapter';
 import { createShareSheetAdapter } from './share-sheet-adapter';
@@ -17,6 +19,7 @@ import { createSystemAdapter } from './system-adapter';
 
 export function createNativeServices(): DeviceServices {
   return {
+    ...createRunServices(),
     clock: { getNowMs: Date.now },
     system: createSystemAdapter(),
     network: createNetworkAdapter(),
@@ -28,6 +31,7 @@ export function createNativeServices(): DeviceServices {
     camera: createCameraAdapter(),
     filePicker: createFilePickerAdapter(),
     shareSheet: createShareSheetAdapter(),
+    notifications: createNotificationAdapter(),
     haptics: createHapticsAdapter(),
     dialogs: createDialogAdapter(),
     DateTimePicker: NativeDateTimePicker,

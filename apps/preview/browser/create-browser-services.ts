@@ -2,6 +2,7 @@ import type { DeviceServices } from '@campus/mobile/src/device/device-services';
 import type { FakeHardware } from '@campus/mobile/test/fakes/fake-hardware';
 import { createHardwareServices } from '@campus/mobile/test/fakes/fake-services';
 import { createBrowserFileStore, downloadFile, pickBrowserFile } from './browser-files';
+import { BROWSER_RUN_SERVICES } from './browser-run-services';
 import { createBrowserSqlite } from './browser-sqlite';
 import { createCameraPhotoUri } from './camera-photo';
 import { BrowserDateTimePicker } from './date-time-picker';
@@ -15,6 +16,7 @@ export function createBrowserServices(hardware: FakeHardware): DeviceServices {
       languageCodes: navigator.languages.map((tag) => new Intl.Locale(tag).language),
       createPhotoUri: createCameraPhotoUri,
     }),
+    ...BROWSER_RUN_SERVICES,
     secureStore: {
       getItem: async (key) => localStorage.getItem(`secure.${key}`),
       setItem: async (key, value) => localStorage.setItem(`secure.${key}`, value),

@@ -4,6 +4,8 @@ import { useStore, type StoreApi } from 'zustand';
 import { LocationControls } from './location-controls';
 import { PhoneControls } from './phone-controls';
 import './preview-page.css';
+import { NotificationControls } from './notification-controls';
+import { RunControls } from './run-controls';
 
 export function PreviewPage({ conditions }: { conditions: StoreApi<FakeConditions> }): ReactNode {
   const controlProps = { conditions: useStore(conditions), onChange: conditions.setState };
@@ -13,6 +15,8 @@ export function PreviewPage({ conditions }: { conditions: StoreApi<FakeCondition
       <form aria-label="Control panel">
         <PhoneControls {...controlProps} />
         <LocationControls {...controlProps} />
+        <RunControls {...controlProps} />
+        <NotificationControls {...controlProps} />
       </form>
     </main>
   );

@@ -2,12 +2,14 @@ import type { Clock } from '@campus/domain';
 import type { ComponentType } from 'react';
 import type { LocationService } from './location-service';
 import type { CameraService, FilePicker, ShareSheet } from './media-services';
+import type { NotificationService } from './notification-service';
+import type { RunServices } from './run-services';
 import type { FileStore, SecureStore, SqliteService } from './storage-services';
 import type { NetworkService, SystemService } from './system-services';
 import type { DateTimePickerProps, DialogService, HapticsService, PointPickerMapProps } from './ui-services';
 
 /** Everything that the app needs from the phone. An entry point hands in native adapters or fakes. */
-export interface DeviceServices {
+export interface DeviceServices extends RunServices {
   clock: Clock;
   system: SystemService;
   network: NetworkService;
@@ -21,6 +23,7 @@ export interface DeviceServices {
   camera: CameraService;
   filePicker: FilePicker;
   shareSheet: ShareSheet;
+  notifications: NotificationService;
   haptics: HapticsService;
   dialogs: DialogService;
   DateTimePicker: ComponentType<DateTimePickerProps>;

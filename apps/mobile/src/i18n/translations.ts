@@ -2,10 +2,22 @@ import * as admin from '../features/admin/translations';
 import * as areas from '../features/areas/translations';
 import * as attendance from '../features/attendance/translations';
 import * as auth from '../features/auth/translations';
+import * as calculator from '../features/calculator/translations';
 import * as checkIn from '../features/check-in/translations';
+import * as dhikr from '../features/dhikr/translations';
+import * as motorcycle from '../features/motorcycle/translations';
+import * as prayer from '../features/prayer/translations';
 import * as profile from '../features/profile/translations';
+import * as ramadan from '../features/ramadan/translations';
+import * as reminders from '../features/reminders/translations';
+import * as resistor from '../features/resistor/translations';
 import * as reviews from '../features/reviews/translations';
+import * as runRecording from '../features/run-recording/translations';
+import * as runs from '../features/runs/translations';
 import * as sessions from '../features/sessions/translations';
+import * as targets from '../features/targets/translations';
+import * as tasbih from '../features/tasbih/translations';
+import * as tools from '../features/tools/translations';
 import * as users from '../features/users/translations';
 import * as common from './common';
 import * as errors from './errors';
@@ -22,5 +34,17 @@ export const TRANSLATIONS = {
   profile,
   reviews,
   sessions,
+  dhikr,
+  tasbih,
+  targets,
+  runs,
+  runRecording,
+  tools,
+  calculator,
+  resistor,
+  motorcycle,
+  prayer,
+  ramadan,
+  reminders,
   users,
 };

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient, type ApiClient } from '../api/api-client';
 import { createHttpTransport } from '../api/http-transport';
 import type { DeviceServices } from '../device/device-services';
+import { registerRunTask } from '../features/run-recording/run-task';
 import { createAccountManager, type AccountManager } from './account-manager';
 import { createPreferenceManager, type PreferenceManager } from './preferences';
 
@@ -17,6 +18,7 @@ export interface AppRuntime {
   ensureStarted(): Promise<void>;
 }
 
+/** Call this at module scope of the entry point, where expo-task-manager requires its tasks to be defined. */
 export function createAppRuntime(device: DeviceServices, apiUrl: string): AppRuntime {
   const transport = createHttpTransport(device.network, apiUrl);
   const accounts = createAccountManager(device, transport);
@@ -47,7 +49,7 @@ export function createAppRuntime(device: DeviceServices, apiUrl: string): AppRun
     }
   }
 
-  return {
+  const runtime: AppRuntime = {
     device,
     publicApi: createApiClient(transport),
     accounts,
@@ -58,4 +60,6 @@ export function createAppRuntime(device: DeviceServices, apiUrl: string): AppRun
       return startup;
     },
   };
+  registerRunTask(runtime);
+  return runtime;
 }

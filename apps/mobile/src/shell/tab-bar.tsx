@@ -1,6 +1,9 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Footprints from 'lucide-react-native/icons/footprints';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +15,9 @@ import { getRouteAccent } from './route-accent';
 
 export const TABS = [
   { routeName: 'index', labelKey: 'tabs.attendance', icon: MapPinCheck },
+  { routeName: 'worship', labelKey: 'tabs.worship', icon: MoonStar },
+  { routeName: 'run', labelKey: 'tabs.run', icon: Footprints },
+  { routeName: 'tools', labelKey: 'tabs.tools', icon: Wrench },
   { routeName: 'profile', labelKey: 'tabs.profile', icon: UserRound },
 ] as const;
 

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { RecordingBanner } from '../features/run-recording/recording-banner';
 import { renderWithRouteAccent } from './route-accent';
 import { TabBar, TABS } from './tab-bar';
 
@@ -8,7 +9,12 @@ export function TabLayout(): ReactNode {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={renderWithRouteAccent}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          {props.state.routes[props.state.index]?.name !== 'run' && <RecordingBanner />}
+          <TabBar {...props} />
+        </>
+      )}
     >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />

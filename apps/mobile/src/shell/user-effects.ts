@@ -1,7 +1,11 @@
 import { useUserRefresh } from '../features/auth/use-user-refresh';
+import { useReminderScheduling } from '../features/reminders/use-reminder-scheduling';
+import { useRunLifecycle } from '../features/run-recording/use-run-lifecycle';
 
 /** Runs the features' effects that last for as long as a user or guest is active, on any screen. */
 export function UserEffects(): null {
   useUserRefresh();
+  useRunLifecycle();
+  useReminderScheduling();
   return null;
 }

@@ -2,8 +2,11 @@ import { SECOND_MS, type Clock } from '@campus/domain';
 import type { DeviceServices } from '../../src/device/device-services';
 import type { LocationService } from '../../src/device/location-service';
 import type { CameraService } from '../../src/device/media-services';
+import type { RunServices } from '../../src/device/run-services';
 import type { NetworkService, SystemService } from '../../src/device/system-services';
 import type { FakeHardware } from './fake-hardware';
+import { createFakeNotifications } from './fake-notifications';
+import { createFakeRunServices } from './fake-run-services';
 
 interface FakeServiceOptions {
   fetch: NetworkService['fetch'];
@@ -13,7 +16,15 @@ interface FakeServiceOptions {
 
 type HardwareServices = Pick<
   DeviceServices,
-  'clock' | 'system' | 'network' | 'location' | 'camera' | 'haptics' | 'shareSheet'
+  | 'clock'
+  | 'system'
+  | 'network'
+  | 'location'
+  | 'camera'
+  | 'haptics'
+  | 'shareSheet'
+  | 'notifications'
+  | keyof RunServices
 >;
 
 function createFakeSystem(hardware: FakeHardware, languageCodes: string[]): SystemService {
@@ -103,7 +114,9 @@ export function createHardwareServices(
 ): HardwareServices {
   const clock: Clock = { getNowMs: () => Date.now() + hardware.conditions.getState().clockOffsetMs };
   return {
+    ...createFakeRunServices(hardware, clock),
     clock,
+    notifications: createFakeNotifications(hardware),
     system: createFakeSystem(hardware, options.languageCodes),
     network: createFakeNetwork(hardware, options.fetch),
     location: createFakeLocation(hardware, clock),

@@ -18,6 +18,10 @@ import type { ServerContext } from '../../src/server-context.ts';
 import { DEMO_ADMINISTRATOR, DEMO_PASSWORD, DEMO_STUDENTS } from './demo-accounts.ts';
 import { DEMO_AREAS, ENGINEERING_HALL } from './demo-areas.ts';
 import { submitDemoCheckIn } from './demo-check-ins.ts';
+import { seedDemoDhikr } from './demo-dhikr.ts';
+import { seedDemoMotorcycle } from './demo-motorcycle.ts';
+import { seedDemoPrayerSettings } from './demo-prayer-settings.ts';
+import { seedDemoRuns } from './demo-runs.ts';
 
 async function ensureAccount(
   context: ServerContext,
@@ -105,6 +109,14 @@ export async function seedDemoCampus(context: ServerContext): Promise<void> {
   const administrator = await ensureAccount(context, DEMO_ADMINISTRATOR, true);
   const students = await Promise.all(DEMO_STUDENTS.map((student) => ensureAccount(context, student)));
   const { items: areas } = await areaService.listAreas(context);
-  if (areas.length === 0) await seedPastSessions(context, administrator, students);
+  if (areas.length === 0) {
+    await seedPastSessions(context, administrator, students);
+    await seedDemoPrayerSettings(context);
+    for (const { userId } of students.slice(0, 1)) {
+      await seedDemoDhikr(context, userId);
+      await seedDemoRuns(context, userId);
+      await seedDemoMotorcycle(context, userId);
+    }
+  }
   await ensureOpenSession(context, administrator);
 }

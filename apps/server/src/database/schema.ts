@@ -1,9 +1,10 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/account-tables.ts';
 import type { AttendanceTables } from './tables/attendance-tables.ts';
+import type { PrayerTables } from './tables/prayer-tables.ts';
 import type { SyncTables } from './tables/sync-tables.ts';
 
-export type Tables = AccountTables & AttendanceTables & SyncTables;
+export type Tables = AccountTables & AttendanceTables & PrayerTables & SyncTables;
 
 /** The connection pool or a transaction; repositories accept either. */
 export type Database = Kysely<Tables>;

@@ -1,0 +1,5 @@
+import type { NotificationService } from '../src/device/notification-service';
+
+export function createNotificationAdapter(): NotificationService {
+  return {};
+}

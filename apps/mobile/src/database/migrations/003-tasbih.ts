@@ -1,0 +1,1 @@
+export const TASBIH_MIGRATION: string[] = [];

@@ -1,0 +1,3 @@
+export function DhikrOverview(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RamadanSupplicationCard(_props: { occasion: 'iftar' | 'laylatAlQadr' }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RunScreen(): null {
+  return null;
+}

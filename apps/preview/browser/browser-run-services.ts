@@ -1,0 +1,4 @@
+import type { RunServices } from '@campus/mobile/src/device/run-services';
+
+/** Replaces those of the fake run services that the browser can draw. */
+export const BROWSER_RUN_SERVICES: Partial<RunServices> = {};

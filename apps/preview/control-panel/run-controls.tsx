@@ -1,0 +1,5 @@
+import type { ControlGroupProps } from './controls';
+
+export function RunControls(_props: ControlGroupProps): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { ServerContext } from '../../src/server-context.ts';
+
+export async function seedDemoDhikr(_context: ServerContext, _userId: string): Promise<void> {}
