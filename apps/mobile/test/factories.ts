@@ -10,6 +10,9 @@ export function buildUser(overrides = {}) {
     photoUrl: null,
     isAdmin: false,
     isEmailVerified: true,
+    isLecturer: false,
+    rosterLink: 'none',
+    hasDuplicateNumber: false,
     createdAt: '2027-01-01T00:00:00.000Z',
     ...overrides,
   };
@@ -43,6 +46,9 @@ export function buildSession({
     endTime,
     startsAt: `${date}T${startTime}:00.000+07:00`,
     endsAt: `${date}T${endTime}:00.000+07:00`,
+    courseId: null,
+    courseName: null,
+    classGroup: null,
     isCancelled: false,
     createdBy: null,
     checkInCount: 0,
@@ -68,6 +74,7 @@ export function buildCheckIn(overrides = {}) {
     fullName: 'Siti Nurhaliza',
     studentNumber: '0012345',
     flags: [],
+    decisions: [],
     ...overrides,
   };
 }

@@ -12,3 +12,4 @@ export * from './reminders/index.ts';
 export * from './resistor/index.ts';
 export * from './runs/index.ts';
 export * from './sync/index.ts';
+export * from './terms/index.ts';

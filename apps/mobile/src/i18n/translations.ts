@@ -5,11 +5,13 @@ import * as auth from '../features/auth/translations';
 import * as calculator from '../features/calculator/translations';
 import * as checkIn from '../features/check-in/translations';
 import * as dhikr from '../features/dhikr/translations';
+import * as imports from '../features/imports/translations';
 import * as motorcycle from '../features/motorcycle/translations';
 import * as prayer from '../features/prayer/translations';
 import * as profile from '../features/profile/translations';
 import * as ramadan from '../features/ramadan/translations';
 import * as reminders from '../features/reminders/translations';
+import * as reports from '../features/reports/translations';
 import * as resistor from '../features/resistor/translations';
 import * as reviews from '../features/reviews/translations';
 import * as runRecording from '../features/run-recording/translations';
@@ -46,5 +48,7 @@ export const TRANSLATIONS = {
   prayer,
   ramadan,
   reminders,
+  imports,
+  reports,
   users,
 };

@@ -25,7 +25,7 @@ import { seedDemoRuns } from './demo-runs.ts';
 
 async function ensureAccount(
   context: ServerContext,
-  profile: Omit<SignUpInput, 'password'>,
+  profile: Omit<SignUpInput, 'password' | 'language'>,
   isAdmin = false,
 ): Promise<Actor> {
   const user =
@@ -51,6 +51,7 @@ async function seedPastSessions(
     const area = await areaService.createArea(context, areaInput);
     const date = addDays(today, -1 - areaIndex);
     const session = await sessionService.createSession(context, administrator, {
+      courseId: null,
       areaId: area.id,
       date,
       startTime: '08:00',
@@ -83,7 +84,7 @@ async function ensureOpenSession(context: ServerContext, administrator: Actor): 
   const area =
     areas.find(({ name, active }) => active && name === ENGINEERING_HALL.name) ??
     (await areaService.createArea(context, ENGINEERING_HALL));
-  const { items: sessions } = await sessionService.listStaffSessions(context, date);
+  const { items: sessions } = await sessionService.listStaffSessions(context, administrator, { date });
   if (
     sessions.some(
       (session) =>
@@ -97,6 +98,7 @@ async function ensureOpenSession(context: ServerContext, administrator: Actor): 
       ? getTimeOfDay(formatInstant(new Date(timeMs), context.campusTimeZone))
       : limit;
   await sessionService.createSession(context, administrator, {
+    courseId: null,
     areaId: area.id,
     date,
     startTime: getTimeWithinToday(nowMs - 10 * MINUTE_MS, '00:00'),

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { LANGUAGES } from '../common/language.ts';
 import { emailSchema, fullNameSchema, studentNumberSchema, userSchema } from './user-schemas.ts';
 
 const MIN_PASSWORD_LENGTH = 8;
@@ -11,11 +12,14 @@ export const newPasswordSchema = v.pipe(
 );
 export const currentPasswordSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_PASSWORD_LENGTH));
 
+export const mailLanguageSchema = v.optional(v.picklist(LANGUAGES), 'en');
+
 export const signUpSchema = v.object({
   email: emailSchema,
   password: newPasswordSchema,
   fullName: fullNameSchema,
   studentNumber: studentNumberSchema,
+  language: mailLanguageSchema,
 });
 export type SignUpInput = v.InferOutput<typeof signUpSchema>;
 

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { pageQuerySchema } from '../api/page-schemas.ts';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -33,14 +32,17 @@ export const userSchema = v.object({
   photoUrl: v.nullable(v.string()),
   isAdmin: v.boolean(),
   isEmailVerified: v.boolean(),
+  /** Whether the user is assigned to any course. */
+  isLecturer: v.boolean(),
+  /** `none` for staff, and at a college without a roster. `pending` does not reveal whether the typed number is listed. */
+  rosterLink: v.picklist(['none', 'pending', 'linked']),
   createdAt: instantSchema,
 });
 export type User = v.InferOutput<typeof userSchema>;
 
-export const userSearchSchema = v.object({
-  ...pageQuerySchema.entries,
-  search: v.optional(createTextSchema(254), ''),
-});
-export type UserSearch = v.InferOutput<typeof userSearchSchema>;
+export const managedUserSchema = v.object({ ...userSchema.entries, hasDuplicateNumber: v.boolean() });
+export type ManagedUser = v.InferOutput<typeof managedUserSchema>;
+
+export const studentNumberChangeSchema = v.object({ studentNumber: studentNumberSchema });
 
 export const adminFlagSchema = v.object({ isAdmin: v.boolean() });

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { ACCOUNT_ERROR_STATUSES } from '../accounts/account-errors.ts';
 import { ATTENDANCE_ERROR_STATUSES } from '../attendance/attendance-errors.ts';
+import { TERM_ERROR_STATUSES } from '../terms/term-errors.ts';
 
 /** The HTTP status of each error code. */
 export const ERROR_STATUSES = {
@@ -18,6 +19,7 @@ export const ERROR_STATUSES = {
   service_unavailable: 503,
   ...ACCOUNT_ERROR_STATUSES,
   ...ATTENDANCE_ERROR_STATUSES,
+  ...TERM_ERROR_STATUSES,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

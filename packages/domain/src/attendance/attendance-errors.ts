@@ -1,5 +1,6 @@
 export const ATTENDANCE_ERROR_STATUSES = {
   already_checked_in: 409,
+  checked_in_again: 409,
   session_started: 409,
   area_inactive: 422,
   session_cancelled: 422,

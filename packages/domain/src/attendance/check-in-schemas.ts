@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { coordinatesSchema } from '../common/coordinates.ts';
 import { createRequiredTextSchema, idSchema, instantSchema } from '../common/field-schemas.ts';
+import { decisionSchema } from './decision-schemas.ts';
 
 export const PHOTO_LONG_SIDE_PX = 1280;
 export const PHOTO_JPEG_QUALITY = 0.7;
@@ -51,6 +52,7 @@ export const staffCheckInSchema = v.object({
   studentNumber: v.string(),
   receivedAt: instantSchema,
   flags: v.array(checkInFlagSchema),
+  decisions: v.array(decisionSchema),
 });
 export type StaffCheckIn = v.InferOutput<typeof staffCheckInSchema>;
 

@@ -1,22 +1,21 @@
 import * as v from 'valibot';
 import { dateSchema, idSchema, instantSchema, timeSchema } from '../common/field-schemas.ts';
+import { checkTimeRange } from '../common/range-schemas.ts';
 import { areaSchema } from './area-schemas.ts';
 
 /** The number of days after today that `GET /sessions` covers. */
 export const UPCOMING_DAY_COUNT = 7;
 
-const sessionFields = { areaId: idSchema, date: dateSchema, startTime: timeSchema, endTime: timeSchema };
+const sessionFields = {
+  /** Null for a session that is open to everyone. It cannot change later. */
+  courseId: v.nullish(idSchema, null),
+  areaId: idSchema,
+  date: dateSchema,
+  startTime: timeSchema,
+  endTime: timeSchema,
+};
 
-export const sessionInputSchema = v.pipe(
-  v.object(sessionFields),
-  v.forward(
-    v.check(
-      ({ startTime, endTime }) => endTime > startTime,
-      ({ input }) => `must be after startTime ${input.startTime}, received ${input.endTime}`,
-    ),
-    ['endTime'],
-  ),
-);
+export const sessionInputSchema = v.pipe(v.object(sessionFields), checkTimeRange());
 export type SessionInput = v.InferOutput<typeof sessionInputSchema>;
 
 export const attendanceSessionSchema = v.object({
@@ -27,6 +26,8 @@ export const attendanceSessionSchema = v.object({
   isCancelled: v.boolean(),
   createdBy: v.nullable(idSchema),
   area: areaSchema,
+  courseName: v.nullable(v.string()),
+  classGroup: v.nullable(v.string()),
 });
 export type AttendanceSession = v.InferOutput<typeof attendanceSessionSchema>;
 

@@ -2,6 +2,7 @@ import { signUpSchema, type SignUpInput } from '@campus/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/request-error';
+import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { PasswordField } from '../../ui/form/password-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
@@ -19,7 +20,7 @@ export function SignUpScreen(): ReactNode {
   const signUp = useSignUp();
   const { control, handleSubmit, setError, setFocus } = useSchemaForm({
     schema: signUpSchema,
-    defaultValues: { fullName: '', studentNumber: '', email: '', password: '' },
+    defaultValues: { fullName: '', studentNumber: '', email: '', password: '', language: useLanguage() },
     ruleMessages: { email: t('emailRule'), studentNumber: t('studentNumberRule') },
   });
 

@@ -20,9 +20,15 @@ export const en = {
   email_taken: 'This e-mail already has an account. Sign in instead.',
   last_administrator:
     'The college needs at least one administrator. Make someone else an administrator first.',
+  incorrect_password: 'Your current password is incorrect.',
+  student_number_locked:
+    'Your number is linked to the college’s roster, so only an administrator can change it.',
+  email_not_verified: 'They need to verify their e-mail before they can have a staff role.',
+  invalid_code: 'That code is incorrect or has expired. Check it, or ask for a new one.',
   too_many_attempts: 'Too many attempts. Please wait a while and try again.',
 
   already_checked_in: 'Already checked in',
+  checked_in_again: 'The student has checked in again, so this rejection can’t be undone.',
   session_started: 'This session has started, so only its end time can change.',
   area_inactive: 'That area is deactivated. Choose another one.',
   session_cancelled: 'This session was cancelled.',
@@ -33,6 +39,16 @@ export const en = {
   stale_fix: 'The photo was taken more than 2 minutes from the location check.',
   upload_expired: 'It wasn’t uploaded within 24 hours.',
   invalid_photo: 'The photo couldn’t be read.',
+
+  not_enrolled: 'You aren’t enrolled in this course, or your account isn’t confirmed yet.',
+  term_exists: 'A term with this name already exists.',
+  course_exists: 'This term already has a course with this code for this class.',
+  schedule_exists: 'This course already meets on that day at that time.',
+  roster_entry_exists: 'Another student on the roster has this number or e-mail.',
+  has_held_sessions: 'Sessions have already been held, so this is kept as a record.',
+  link_conflict: 'Nothing was confirmed, because the list has changed. Check it and try again.',
+  session_in_past: 'That time has passed, so nobody could check in. Choose a later one.',
+  no_sessions_to_excuse: 'There are no course sessions on those dates.',
 
   run_too_long: 'A run of more than 24 hours can’t be uploaded.',
 } satisfies Record<ErrorCode | 'unknown' | 'server_unreachable', string>;

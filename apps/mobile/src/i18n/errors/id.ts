@@ -19,9 +19,14 @@ export const id: typeof en = {
   account_deleted: 'Akun ini sudah dihapus.',
   email_taken: 'Email ini sudah punya akun. Silakan masuk.',
   last_administrator: 'Kampus perlu setidaknya satu admin. Jadikan orang lain admin terlebih dahulu.',
+  incorrect_password: 'Kata sandi saat ini salah.',
+  student_number_locked: 'NIM-mu sudah tertaut ke data kampus, jadi hanya admin yang bisa mengubahnya.',
+  email_not_verified: 'Ia perlu memverifikasi emailnya dulu sebelum bisa menjadi staf.',
+  invalid_code: 'Kode salah atau sudah kedaluwarsa. Periksa lagi, atau minta kode baru.',
   too_many_attempts: 'Terlalu banyak percobaan. Tunggu sebentar lalu coba lagi.',
 
   already_checked_in: 'Sudah presensi',
+  checked_in_again: 'Mahasiswa sudah presensi ulang, jadi penolakan ini tidak bisa diurungkan.',
   session_started: 'Sesi ini sudah dimulai, jadi hanya jam selesainya yang bisa diubah.',
   area_inactive: 'Area itu nonaktif. Pilih area lain.',
   session_cancelled: 'Sesi ini dibatalkan.',
@@ -32,6 +37,16 @@ export const id: typeof en = {
   stale_fix: 'Foto diambil lebih dari 2 menit dari pemeriksaan lokasi.',
   upload_expired: 'Tidak terunggah dalam 24 jam.',
   invalid_photo: 'Foto tidak dapat dibaca.',
+
+  not_enrolled: 'Kamu tidak terdaftar di mata kuliah ini, atau akunmu belum dikonfirmasi.',
+  term_exists: 'Semester dengan nama ini sudah ada.',
+  course_exists: 'Semester ini sudah punya mata kuliah berkode sama untuk kelas ini.',
+  schedule_exists: 'Mata kuliah ini sudah terjadwal pada hari dan jam itu.',
+  roster_entry_exists: 'NIM atau email ini sudah dipakai mahasiswa lain di daftar.',
+  has_held_sessions: 'Sudah ada pertemuan yang berlangsung, jadi data ini disimpan sebagai arsip.',
+  link_conflict: 'Belum ada yang dikonfirmasi karena daftarnya berubah. Periksa lalu coba lagi.',
+  session_in_past: 'Waktu itu sudah lewat, jadi tidak ada yang bisa presensi. Pilih waktu lain.',
+  no_sessions_to_excuse: 'Tidak ada pertemuan kuliah pada tanggal itu.',
 
   run_too_long: 'Lari lebih dari 24 jam tidak dapat diunggah.',
 };

@@ -42,9 +42,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       received_at timestamptz not null,
       flags text[] not null,
       status text not null default 'accepted' check (status in ('accepted', 'rejected')),
-      reject_reason text,
-      reviewed_by uuid references users on delete set null,
-      reviewed_at timestamptz
+      reject_reason text
     );
     create unique index check_ins_one_per_session on check_ins (session_id, user_id) where status <> 'rejected';
     create index on check_ins (session_id, installation_id);
@@ -52,6 +50,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on check_ins (photo_hash);
     create index on check_ins (photo_key);
     create index on check_ins (thumbnail_key) where thumbnail_key is not null;
-    create index on check_ins (reviewed_by) where reviewed_by is not null;
   `.execute(database);
 }

@@ -1,5 +1,7 @@
 import type { Generated } from 'kysely';
 
+export type CodePurpose = 'verification' | 'reset';
+
 export interface AccountTables {
   users: {
     id: Generated<string>;
@@ -20,6 +22,18 @@ export interface AccountTables {
     refreshTokenHash: Buffer;
     previousRefreshTokenHash: Buffer | null;
     expiresAt: Date;
+  };
+  emailCodes: {
+    id: string;
+    userId: string;
+    purpose: CodePurpose;
+    /** Null, like `expiresAt`, until the mail job has created the code. */
+    codeHash: string | null;
+    attemptCount: number;
+    expiresAt: Date | null;
+  };
+  photoDeletions: {
+    key: string;
   };
   attemptCounters: {
     keyHash: Buffer;

@@ -22,6 +22,12 @@ export interface AttendanceTables {
     endsAt: Date;
     isCancelled: Generated<boolean>;
     createdBy: string | null;
+    courseId: string | null;
+    scheduleId: string | null;
+    /** The date for which the weekly schedule generated the session. It stays when the session is moved. */
+    scheduledDate: string | null;
+    /** Set when staff changed the date or hours, after which the weekly schedule's hours no longer apply. */
+    isRescheduled: Generated<boolean>;
   };
   checkIns: {
     id: string;
@@ -41,7 +47,5 @@ export interface AttendanceTables {
     flags: CheckInFlag[];
     status: Generated<CheckIn['status']>;
     rejectReason: string | null;
-    reviewedBy: string | null;
-    reviewedAt: Date | null;
   };
 }

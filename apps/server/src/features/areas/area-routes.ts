@@ -3,11 +3,13 @@ import { idParamsSchema, type HttpServer } from '../../http/schema-validation.ts
 import type { ServerContext } from '../../server-context.ts';
 import * as areaService from './area-service.ts';
 
-export function registerAreaRoutes(server: HttpServer, context: ServerContext): void {
+export function registerStaffAreaRoutes(server: HttpServer, context: ServerContext): void {
   server.get('/areas', { schema: { response: { 200: createPageSchema(areaSchema) } } }, () =>
     areaService.listAreas(context),
   );
+}
 
+export function registerAdminAreaRoutes(server: HttpServer, context: ServerContext): void {
   server.post(
     '/areas',
     { schema: { body: areaInputSchema, response: { 201: areaSchema } } },

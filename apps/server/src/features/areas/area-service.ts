@@ -1,5 +1,6 @@
 import type { Area, AreaChanges, AreaInput, Page } from '@campus/domain';
-import { requireFound } from '../../api-error.ts';
+import { ApiError, requireFound } from '../../api-error.ts';
+import type { Database } from '../../database/schema.ts';
 import type { ServerContext } from '../../server-context.ts';
 import * as sessionRepository from '../sessions/session-repository.ts';
 import * as areaRepository from './area-repository.ts';
@@ -23,4 +24,10 @@ export function updateArea(
     await sessionRepository.copyCircleToFutureSessions(transaction, area, new Date(clock.getNowMs()));
     return area;
   });
+}
+
+export async function lockActiveArea(transaction: Database, id: string): Promise<Area> {
+  const area = requireFound(await areaRepository.lockArea(transaction, id), 'area', id);
+  if (!area.active) throw new ApiError('area_inactive', `area ${id} is deactivated`);
+  return area;
 }

@@ -70,6 +70,18 @@ export async function deleteAuthSession(database: Database, tokenHash: Buffer): 
     .execute();
 }
 
+export async function deleteUserAuthSessions(
+  database: Database,
+  userId: string,
+  keptId: string | null,
+): Promise<void> {
+  await database
+    .deleteFrom('authSessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', keptId)
+    .execute();
+}
+
 /** Keeps the sessions of deleted accounts, which tell a returning phone to erase its data. */
 export async function deleteExpiredAuthSessions(database: Database, now: Date): Promise<void> {
   await database

@@ -1,23 +1,16 @@
 import { hash, randomBytes } from 'node:crypto';
-import {
-  DAY_MS,
-  MINUTE_MS,
-  type AuthResult,
-  type SignInInput,
-  type SignUpInput,
-  type TokenPair,
-} from '@campus/domain';
+import { DAY_MS, type AuthResult, type SignInInput, type SignUpInput, type TokenPair } from '@campus/domain';
 import { ApiError } from '../../api-error.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { requestCode } from '../email-codes/email-code-service.ts';
 import { toUser } from '../users/user-mapper.ts';
 import * as userRepository from '../users/user-repository.ts';
-import { consumeAttempt, resetAttempts, type AttemptLimit } from './attempt-throttle.ts';
+import { consumeAttempt, resetAttempts } from './attempt-throttle.ts';
 import * as authRepository from './auth-repository.ts';
 import { hashPassword, verifyPassword } from './password-hashing.ts';
 
 // Longer than the break between two terms.
 const REFRESH_TOKEN_LIFETIME_MS = 120 * DAY_MS;
-const SIGN_IN_LIMIT: AttemptLimit = { action: 'sign-in', maxAttemptCount: 10, windowMs: 15 * MINUTE_MS };
 
 function createRefreshToken(): string {
   return randomBytes(32).toString('base64url');
@@ -47,7 +40,7 @@ export async function startAuthSession(
 
 export async function signUp(
   context: ServerContext,
-  { password, ...profile }: SignUpInput,
+  { password, language, ...profile }: SignUpInput,
 ): Promise<AuthResult> {
   const user = await userRepository.insertUser(context.database, {
     ...profile,
@@ -55,16 +48,20 @@ export async function signUp(
     createdAt: new Date(context.clock.getNowMs()),
   });
   if (!user) throw new ApiError('email_taken', 'email already belongs to an account');
+  // The account exists by now, so a throttled or failed request must not fail the sign-up. The app offers to resend.
+  await requestCode(context, 'verification', user.email, language).catch((error: unknown) =>
+    context.logger.warn({ err: error }, 'verification code was not requested'),
+  );
   return startAuthSession(context, user);
 }
 
 export async function signIn(context: ServerContext, { email, password }: SignInInput): Promise<AuthResult> {
-  await consumeAttempt(context, SIGN_IN_LIMIT, email);
+  await consumeAttempt(context, 'password', email);
   const user = await userRepository.findUserByEmail(context.database, email);
   const isPasswordCorrect = await verifyPassword(password, user?.passwordHash);
   if (!user || !isPasswordCorrect)
     throw new ApiError('invalid_credentials', 'email or password is incorrect');
-  await resetAttempts(context.database, SIGN_IN_LIMIT, email);
+  await resetAttempts(context.database, 'password', email);
   return startAuthSession(context, user);
 }
 

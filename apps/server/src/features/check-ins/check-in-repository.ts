@@ -2,7 +2,11 @@ import type { CheckInFlag } from '@campus/domain';
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../database/schema.ts';
 
-export type CheckInRow = Selectable<Tables['checkIns']> & { areaName: string; radiusM: number };
+export type CheckInRow = Selectable<Tables['checkIns']> & {
+  areaName: string;
+  radiusM: number;
+  courseId: string | null;
+};
 
 interface HistoryFilter {
   userId: string;
@@ -18,7 +22,7 @@ export function selectCheckIns(
     .innerJoin('attendanceSessions', 'attendanceSessions.id', 'checkIns.sessionId')
     .innerJoin('areas', 'areas.id', 'attendanceSessions.areaId')
     .selectAll('checkIns')
-    .select(['areas.name as areaName', 'attendanceSessions.radiusM']);
+    .select(['areas.name as areaName', 'attendanceSessions.radiusM', 'attendanceSessions.courseId']);
 }
 
 export function findCheckIn(database: Database, id: string): Promise<CheckInRow | undefined> {

@@ -46,10 +46,15 @@ export async function submitCheckIn(
   if (storedCheckIn) return storedCheckIn;
 
   const session = requireFound(
-    await sessionRepository.findSession(context.database, sessionId),
+    await sessionRepository.findUserSession(context.database, sessionId, userId),
     'session',
     sessionId,
   );
+  if (!session.isAdmitted)
+    throw new ApiError(
+      'not_enrolled',
+      `user ${userId} is not enrolled in the course of session ${sessionId}`,
+    );
   if (session.isCancelled) throw new ApiError('session_cancelled', `session ${sessionId} is cancelled`);
   const result = validateCheckIn(submission, session, receivedAtMs);
   if (!result.ok) throw new ApiError(result.code, result.message, { details: result.details });

@@ -8,5 +8,6 @@ interface PhotoColumn {
 export const PHOTO_COLUMNS: PhotoColumn[] = [
   { table: 'check_ins', keyColumn: 'photo_key', ownerColumn: 'user_id' },
   { table: 'check_ins', keyColumn: 'thumbnail_key', ownerColumn: 'user_id' },
+  { table: 'excuses', keyColumn: 'image_key', ownerColumn: 'user_id' },
   { table: 'users', keyColumn: 'photo_key', ownerColumn: 'id' },
 ];

@@ -7,19 +7,24 @@ import { readJpegDimensions } from './jpeg-structure.ts';
 // 64 megapixels in binary units, because a "64 MP" camera produces 9248 × 6944 pixels.
 const MAX_PIXEL_COUNT = 64 * 1024 * 1024;
 
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+
 // Decoding shares libuv's four threads with password hashes and photo writes.
 const limitConcurrency = pLimit(1);
 
 /** Re-encodes an image as an upright JPEG without metadata, or throws `invalid_photo`. */
 export function resizePhoto(image: Buffer, longSidePx: number): Promise<Buffer> {
-  return limitConcurrency(() =>
-    sharp(image, { limitInputPixels: MAX_PIXEL_COUNT, autoOrient: true })
+  return limitConcurrency(async () => {
+    const decoder = sharp(image, { limitInputPixels: MAX_PIXEL_COUNT, autoOrient: true });
+    const { format } = await decoder.metadata();
+    if (!ACCEPTED_FORMATS.includes(format)) throw new Error(`format ${format} is not accepted`);
+    return decoder
       .resize(longSidePx, longSidePx, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: PHOTO_JPEG_QUALITY * 100 })
-      .toBuffer(),
-  ).catch((cause: unknown) => {
-    throw new ApiError('invalid_photo', 'photo cannot be decoded', { cause });
+      .toBuffer();
+  }).catch((cause: unknown) => {
+    throw new ApiError('invalid_photo', 'photo cannot be decoded as JPEG, PNG or WebP', { cause });
   });
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@campus/domain';
+import { ApiError } from '../../api-error.ts';
 import type { ServerContext } from '../../server-context.ts';
 import * as photoRepository from './photo-repository.ts';
 
@@ -11,6 +12,12 @@ export async function storePhoto({ photoStore }: ServerContext, jpeg: Buffer): P
   const key = `${randomUUID()}.jpg`;
   await photoStore.writePhoto(key, jpeg);
   return key;
+}
+
+export async function readStoredPhoto({ photoStore }: ServerContext, key: string | null): Promise<Buffer> {
+  const photo = key ? await photoStore.readPhoto(key) : undefined;
+  if (!photo) throw new ApiError('not_found', 'record has no stored photo');
+  return photo;
 }
 
 /** Deletes photos older than a day that no row references, which a crash before the insert leaves behind. */

@@ -1,12 +1,15 @@
-import type { CheckInFlag } from '@campus/domain';
+import type { CheckIn, CheckInFlag, Decision } from '@campus/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
+import { translateUniqueViolation } from '../../database/unique-violation.ts';
 import { selectCheckIns, type CheckInRow } from '../check-ins/check-in-repository.ts';
+import { selectDecisions } from '../decisions/decision-repository.ts';
 
 export type StaffCheckInRow = CheckInRow & {
   fullName: string;
   studentNumber: string;
   allFlags: CheckInFlag[];
+  decisions: Decision[];
 };
 
 interface ReviewFilter {
@@ -15,11 +18,7 @@ interface ReviewFilter {
   limit: number;
 }
 
-interface Rejection {
-  rejectReason: string;
-  reviewedBy: string;
-  reviewedAt: Date;
-}
+export type Review = Pick<CheckIn, 'status' | 'rejectReason'>;
 
 // Computed on read, so that two parallel uploads cannot miss each other.
 const ALL_FLAGS = sql<CheckInFlag[]>`
@@ -51,18 +50,28 @@ export function listSessionCheckIns(
     .where('sessionId', '=', sessionId);
   const sortKey = sql`(cardinality(all_flags) = 0, taken_at, id)`;
 
-  let query = database.selectFrom(sessionCheckIns.as('sessionCheckIns')).selectAll();
+  let query = database
+    .selectFrom(sessionCheckIns.as('sessionCheckIns'))
+    .selectAll()
+    .select(selectDecisions(sql`check_in_id = session_check_ins.id`).as('decisions'));
   if (after)
     query = query.where(sortKey, '>', sql`(${after.isUnflagged}, ${new Date(after.takenAt)}, ${after.id})`);
   return query.orderBy(sortKey).limit(limit).execute();
 }
 
-/** Leaves a check-in that is already rejected unchanged. */
-export async function rejectCheckIn(database: Database, id: string, rejection: Rejection): Promise<void> {
-  await database
+/** Resolves to false when the check-in already has the review's status. */
+export async function applyReview(database: Database, id: string, review: Review): Promise<boolean> {
+  const result = await database
     .updateTable('checkIns')
-    .set({ ...rejection, status: 'rejected' })
+    .set(review)
     .where('id', '=', id)
-    .where('status', '=', 'accepted')
-    .execute();
+    .where('status', '<>', review.status)
+    .executeTakeFirstOrThrow()
+    .catch(
+      translateUniqueViolation(
+        'checked_in_again',
+        `student has checked in again since check-in ${id} was rejected`,
+      ),
+    );
+  return result.numUpdatedRows === 1n;
 }

@@ -112,3 +112,46 @@ describe('POST /admin/checkins/:id/reject', () => {
     expect((await submitCheckIn(campus, student, session)).status).toBe(201);
   });
 });
+
+describe('POST /admin/checkins/:id/restore', () => {
+  test('accepts the check-in again and keeps both decisions on record', async ({
+    campus,
+    student,
+    session,
+  }) => {
+    const checkIn = await createCheckIn(campus, student, session);
+    await rejectCheckIn(campus, checkIn, 'Face not visible');
+
+    await campus.request(
+      await createAdministrator(campus, { fullName: 'Hendra' }),
+      'POST',
+      `/admin/checkins/${checkIn.id}/restore`,
+    );
+
+    expect((await listCheckIns(campus, session)).items).toMatchObject([
+      {
+        status: 'accepted',
+        rejectReason: null,
+        decisions: [
+          { action: 'rejected' },
+          { action: 'restored', deciderName: 'Hendra', decidedAt: '2027-01-11T08:10:00.000+07:00' },
+        ],
+      },
+    ]);
+  });
+
+  test('returns 409 when the student has checked in again', async ({
+    campus,
+    student,
+    administrator,
+    session,
+  }) => {
+    const checkIn = await createCheckIn(campus, student, session);
+    await rejectCheckIn(campus, checkIn, 'Face not visible');
+    await createCheckIn(campus, student, session);
+
+    expect(
+      await campus.request(administrator, 'POST', `/admin/checkins/${checkIn.id}/restore`),
+    ).toMatchObject({ status: 409, body: { code: 'checked_in_again' } });
+  });
+});

@@ -19,12 +19,19 @@ export function registerReviewRoutes(server: HttpServer, context: ServerContext)
         response: { 200: createPageSchema(staffCheckInSchema) },
       },
     },
-    (request) => reviewService.listSessionCheckIns(context, request.params.id, request.query.cursor),
+    (request) =>
+      reviewService.listSessionCheckIns(context, request.actor, request.params.id, request.query.cursor),
   );
 
   server.post(
     '/checkins/:id/reject',
     { schema: { params: idParamsSchema, body: rejectionSchema, response: { 200: checkInSchema } } },
     (request) => reviewService.rejectCheckIn(context, request.actor, request.params.id, request.body.reason),
+  );
+
+  server.post(
+    '/checkins/:id/restore',
+    { schema: { params: idParamsSchema, response: { 200: checkInSchema } } },
+    (request) => reviewService.undoRejection(context, request.actor, request.params.id),
   );
 }

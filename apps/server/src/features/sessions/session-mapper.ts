@@ -6,6 +6,9 @@ export function toSession(row: SessionRow, timeZone: string): AttendanceSession 
   const endsAt = formatInstant(row.endsAt, timeZone);
   return {
     id: row.id,
+    courseId: row.courseId,
+    courseName: row.courseName,
+    classGroup: row.classGroup,
     areaId: row.areaId,
     date: row.date,
     startTime: getTimeOfDay(startsAt),

@@ -11,8 +11,8 @@ import type { ServerContext } from '../../server-context.ts';
 import * as sessionService from './session-service.ts';
 
 export function registerSessionRoutes(server: HttpServer, context: ServerContext): void {
-  server.get('/sessions', { schema: { response: { 200: upcomingSessionsSchema } } }, () =>
-    sessionService.listUpcomingSessions(context),
+  server.get('/sessions', { schema: { response: { 200: upcomingSessionsSchema } } }, (request) =>
+    sessionService.listUpcomingSessions(context, request.actor.userId),
   );
 }
 
@@ -25,7 +25,13 @@ export function registerStaffSessionRoutes(server: HttpServer, context: ServerCo
         response: { 200: createPageSchema(staffSessionSchema) },
       },
     },
-    (request) => sessionService.listStaffSessions(context, request.query.date),
+    (request) => sessionService.listStaffSessions(context, request.actor, request.query),
+  );
+
+  server.get(
+    '/courses/:id/sessions',
+    { schema: { params: idParamsSchema, response: { 200: createPageSchema(staffSessionSchema) } } },
+    (request) => sessionService.listStaffSessions(context, request.actor, { courseId: request.params.id }),
   );
 
   server.post(
@@ -38,18 +44,18 @@ export function registerStaffSessionRoutes(server: HttpServer, context: ServerCo
   server.get(
     '/sessions/:id',
     { schema: { params: idParamsSchema, response: { 200: staffSessionSchema } } },
-    (request) => sessionService.getStaffSession(context, request.params.id),
+    (request) => sessionService.getStaffSession(context, request.actor, request.params.id),
   );
 
   server.put(
     '/sessions/:id',
     { schema: { params: idParamsSchema, body: sessionInputSchema, response: { 200: staffSessionSchema } } },
-    (request) => sessionService.updateSession(context, request.params.id, request.body),
+    (request) => sessionService.updateSession(context, request.actor, request.params.id, request.body),
   );
 
   server.post(
     '/sessions/:id/cancel',
     { schema: { params: idParamsSchema, response: { 200: staffSessionSchema } } },
-    (request) => sessionService.cancelSession(context, request.params.id),
+    (request) => sessionService.cancelSession(context, request.actor, request.params.id),
   );
 }

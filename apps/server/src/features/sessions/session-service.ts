@@ -14,7 +14,8 @@ import {
 import { ApiError, requireFound } from '../../api-error.ts';
 import type { Database } from '../../database/schema.ts';
 import type { ServerContext } from '../../server-context.ts';
-import * as areaRepository from '../areas/area-repository.ts';
+import { assertManagesCourse } from '../access/access-policy.ts';
+import { lockActiveArea } from '../areas/area-service.ts';
 import type { Actor } from '../auth/auth-repository.ts';
 import { toSession, toStaffSession } from './session-mapper.ts';
 import * as sessionRepository from './session-repository.ts';
@@ -32,22 +33,41 @@ function resolveWindow(
 }
 
 async function copyActiveArea(transaction: Database, areaId: string): Promise<Circle & { areaId: string }> {
-  const { lat, lng, radiusM, active } = requireFound(
-    await areaRepository.lockArea(transaction, areaId),
-    'area',
-    areaId,
-  );
-  if (!active) throw new ApiError('area_inactive', `area ${areaId} is deactivated`);
+  const { lat, lng, radiusM } = await lockActiveArea(transaction, areaId);
   return { areaId, lat, lng, radiusM };
 }
 
-export async function listUpcomingSessions({
-  database,
-  clock,
-  campusTimeZone,
-}: ServerContext): Promise<UpcomingSessions> {
+/** A course session placed in the past would make its whole class absent. */
+function assertNotEnded({ clock }: ServerContext, endsAt: Date): void {
+  if (endsAt.getTime() <= clock.getNowMs()) {
+    throw new ApiError(
+      'session_in_past',
+      `a course session must end in the future, received ${endsAt.toISOString()}`,
+    );
+  }
+}
+
+export async function getManagedSession(
+  database: Database,
+  actor: Actor,
+  id: string,
+): Promise<sessionRepository.SessionRow> {
+  const session = requireFound(await sessionRepository.findSession(database, id), 'session', id);
+  await assertManagesCourse(database, actor, session.courseId);
+  return session;
+}
+
+export async function listUpcomingSessions(
+  { database, clock, campusTimeZone }: ServerContext,
+  userId: string,
+): Promise<UpcomingSessions> {
   const today = getLocalDate(clock.getNowMs(), campusTimeZone);
-  const rows = await sessionRepository.listSessions(database, today, addDays(today, UPCOMING_DAY_COUNT));
+  const rows = await sessionRepository.listUserSessions(
+    database,
+    userId,
+    today,
+    addDays(today, UPCOMING_DAY_COUNT),
+  );
   return {
     items: rows.map((row) => toSession(row, campusTimeZone)),
     nextCursor: null,
@@ -55,13 +75,23 @@ export async function listUpcomingSessions({
   };
 }
 
-export async function listStaffSessions(context: ServerContext, date: string): Promise<Page<StaffSession>> {
-  const rows = await sessionRepository.listStaffSessions(context.database, date);
+export async function listStaffSessions(
+  context: ServerContext,
+  actor: Actor,
+  filter: sessionRepository.StaffSessionFilter,
+): Promise<Page<StaffSession>> {
+  if ('courseId' in filter) await assertManagesCourse(context.database, actor, filter.courseId);
+  const rows = await sessionRepository.listStaffSessions(context.database, actor, filter);
   return { items: rows.map((row) => toStaffSession(row, context.campusTimeZone)), nextCursor: null };
 }
 
-export async function getStaffSession(context: ServerContext, id: string): Promise<StaffSession> {
+export async function getStaffSession(
+  context: ServerContext,
+  actor: Actor,
+  id: string,
+): Promise<StaffSession> {
   const row = requireFound(await sessionRepository.findStaffSession(context.database, id), 'session', id);
+  await assertManagesCourse(context.database, actor, row.courseId);
   return toStaffSession(row, context.campusTimeZone);
 }
 
@@ -70,23 +100,32 @@ export async function createSession(
   actor: Actor,
   input: SessionInput,
 ): Promise<StaffSession> {
+  const { courseId } = input;
+  await assertManagesCourse(context.database, actor, courseId);
   const window = resolveWindow(input, context.campusTimeZone);
+  if (courseId) assertNotEnded(context, window.endsAt);
   const { id } = await context.database.transaction().execute(async (transaction) => {
     const area = await copyActiveArea(transaction, input.areaId);
-    return sessionRepository.insertSession(transaction, { ...window, ...area, createdBy: actor.userId });
+    return sessionRepository.insertSession(transaction, {
+      ...window,
+      ...area,
+      courseId,
+      createdBy: actor.userId,
+    });
   });
-  return getStaffSession(context, id);
+  return getStaffSession(context, actor, id);
 }
 
 /** After a session has started, only its end time can change. */
 export async function updateSession(
   context: ServerContext,
+  actor: Actor,
   id: string,
   input: SessionInput,
 ): Promise<StaffSession> {
   const window = resolveWindow(input, context.campusTimeZone);
   await context.database.transaction().execute(async (transaction) => {
-    const session = requireFound(await sessionRepository.findSession(transaction, id), 'session', id);
+    const session = await getManagedSession(transaction, actor, id);
     if (session.isCancelled) throw new ApiError('session_cancelled', `session ${id} is cancelled`);
 
     const hasStarted = getWindowPhase(session, context.clock.getNowMs()) !== 'upcoming';
@@ -95,13 +134,18 @@ export async function updateSession(
     if (hasStarted && (hasNewArea || hasNewStart)) {
       throw new ApiError('session_started', `session ${id} has started, so only endTime can change`);
     }
+    if (session.courseId && !hasStarted) assertNotEnded(context, window.endsAt);
+
     const area = hasNewArea ? await copyActiveArea(transaction, input.areaId) : {};
-    await sessionRepository.updateSession(transaction, id, { ...window, ...area });
+    const isRescheduled =
+      session.isRescheduled || hasNewStart || window.endsAt.getTime() !== session.endsAt.getTime();
+    await sessionRepository.updateSession(transaction, id, { ...window, ...area, isRescheduled });
   });
-  return getStaffSession(context, id);
+  return getStaffSession(context, actor, id);
 }
 
-export async function cancelSession(context: ServerContext, id: string): Promise<StaffSession> {
+export async function cancelSession(context: ServerContext, actor: Actor, id: string): Promise<StaffSession> {
+  await getManagedSession(context.database, actor, id);
   await sessionRepository.updateSession(context.database, id, { isCancelled: true });
-  return getStaffSession(context, id);
+  return getStaffSession(context, actor, id);
 }

@@ -1,6 +1,11 @@
 import type { User } from '@campus/domain';
 import type { UserRow } from './user-repository.ts';
 
+function getRosterLink({ isLinked, hasRoster, isAdmin, isLecturer }: UserRow): User['rosterLink'] {
+  if (isLinked) return 'linked';
+  return hasRoster && !isAdmin && !isLecturer ? 'pending' : 'none';
+}
+
 export function toUser(row: UserRow): User {
   return {
     id: row.id,
@@ -12,6 +17,8 @@ export function toUser(row: UserRow): User {
     photoUrl: row.photoKey && `/users/${row.id}/photo?key=${row.photoKey}`,
     isAdmin: row.isAdmin,
     isEmailVerified: row.isEmailVerified,
+    isLecturer: row.isLecturer,
+    rosterLink: getRosterLink(row),
     createdAt: row.createdAt.toISOString(),
   };
 }

@@ -51,6 +51,14 @@ describe('PUT /admin/users/:id/admin', () => {
     expect((await campus.request(user, 'GET', '/admin/areas')).status).toBe(200);
   });
 
+  test('returns 409 for an account with an unverified e-mail', async ({ campus }) => {
+    const user = await createUser(campus, { isEmailVerified: false });
+
+    expect((await setAdminFlag(campus, await createAdministrator(campus), user, true)).body.code).toBe(
+      'email_not_verified',
+    );
+  });
+
   test('a revocation applies to the token that the user already holds', async ({ campus }) => {
     const demotedUser = await createAdministrator(campus);
 

@@ -1,4 +1,11 @@
-import { adminFlagSchema, createPageSchema, userSchema, userSearchSchema } from '@campus/domain';
+import {
+  adminFlagSchema,
+  createPageSchema,
+  managedUserSchema,
+  searchQuerySchema,
+  studentNumberChangeSchema,
+  userSchema,
+} from '@campus/domain';
 import { idParamsSchema, type HttpServer } from '../../http/schema-validation.ts';
 import type { ServerContext } from '../../server-context.ts';
 import * as userService from './user-service.ts';
@@ -6,7 +13,7 @@ import * as userService from './user-service.ts';
 export function registerUserRoutes(server: HttpServer, context: ServerContext): void {
   server.get(
     '/users',
-    { schema: { querystring: userSearchSchema, response: { 200: createPageSchema(userSchema) } } },
+    { schema: { querystring: searchQuerySchema, response: { 200: createPageSchema(managedUserSchema) } } },
     (request) => userService.searchUsers(context, request.query),
   );
 
@@ -14,5 +21,11 @@ export function registerUserRoutes(server: HttpServer, context: ServerContext): 
     '/users/:id/admin',
     { schema: { params: idParamsSchema, body: adminFlagSchema, response: { 200: userSchema } } },
     (request) => userService.setAdminFlag(context, request.params.id, request.body.isAdmin),
+  );
+
+  server.put(
+    '/users/:id/student-number',
+    { schema: { params: idParamsSchema, body: studentNumberChangeSchema, response: { 200: userSchema } } },
+    (request) => userService.correctStudentNumber(context, request.params.id, request.body.studentNumber),
   );
 }

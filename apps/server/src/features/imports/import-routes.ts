@@ -1,0 +1,4 @@
+import type { HttpServer } from '../../http/schema-validation.ts';
+import type { ServerContext } from '../../server-context.ts';
+
+export function registerImportRoutes(_server: HttpServer, _context: ServerContext): void {}
