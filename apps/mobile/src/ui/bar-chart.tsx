@@ -25,6 +25,7 @@ interface BarChartProps {
   targetValue?: number;
 }
 
+/** Place it on a Card: each value has the card's colour behind it, so that the dashed line does not cross it. */
 export function BarChart({ bars, height, targetValue = 0 }: BarChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
@@ -39,7 +40,7 @@ export function BarChart({ bars, height, targetValue = 0 }: BarChartProps): Reac
         variant={isCurrent(index) ? 'captionStrong' : 'caption'}
         align="center"
         allowFontScaling={false}
-        style={{ width: slotWidth, flexShrink: 0, paddingVertical: 2 }}
+        style={{ width: slotWidth, flexShrink: 0, paddingVertical: 2, backgroundColor: colors.surface }}
       >
         {text}
       </Text>
@@ -56,33 +57,42 @@ export function BarChart({ bars, height, targetValue = 0 }: BarChartProps): Reac
     >
       {width > 0 && (
         <>
-          <GiftedBarChart
-            data={bars.map(({ value, valueText }, index) => ({
-              value,
-              frontColor: isCurrent(index) ? colors.accent : colors.accent + MUTED_BAR_ALPHA,
-              topLabelComponent: () => renderLabel(valueText, index),
-            }))}
-            width={width}
-            height={height}
-            maxValue={Math.max(1, targetValue, ...bars.map((bar) => bar.value)) * HEADROOM_FACTOR}
-            barWidth={slotWidth - spacing}
-            spacing={spacing}
-            initialSpacing={spacing / 2}
-            endSpacing={0}
-            barBorderRadius={RADII.thumbnail}
-            minHeight={4}
-            showReferenceLine1={targetValue > 0}
-            referenceLine1Position={targetValue}
-            referenceLine1Config={{ color: colors.controlBorder, dashWidth: 4, dashGap: 4, width }}
-            xAxisThickness={0}
-            xAxisLabelsHeight={0}
-            yAxisThickness={0}
-            yAxisLabelWidth={0}
-            hideYAxisText
-            hideRules
-            disableScroll
-            disablePress
-          />
+          {/* GiftedBarChart can apply initialSpacing twice, so a margin centres the bars over their labels. */}
+          <View style={{ marginHorizontal: spacing / 2 }}>
+            <GiftedBarChart
+              data={bars.map(({ value, valueText }, index) => ({
+                value,
+                frontColor: isCurrent(index) ? colors.accent : colors.accent + MUTED_BAR_ALPHA,
+                topLabelComponent: () => renderLabel(valueText, index),
+              }))}
+              width={width - spacing}
+              height={height}
+              maxValue={Math.max(1, targetValue, ...bars.map((bar) => bar.value)) * HEADROOM_FACTOR}
+              barWidth={slotWidth - spacing}
+              spacing={spacing}
+              initialSpacing={0}
+              endSpacing={0}
+              barBorderRadius={RADII.thumbnail}
+              minHeight={4}
+              showReferenceLine1={targetValue > 0}
+              referenceLine1Position={targetValue}
+              referenceLine1Config={{
+                color: colors.controlBorder,
+                dashWidth: 4,
+                dashGap: 4,
+                width: width - spacing,
+              }}
+              referenceLinesOverChartContent={false}
+              xAxisThickness={0}
+              xAxisLabelsHeight={0}
+              yAxisThickness={0}
+              yAxisLabelWidth={0}
+              hideYAxisText
+              hideRules
+              disableScroll
+              disablePress
+            />
+          </View>
           <Row>{bars.map(({ label }, index) => renderLabel(label, index))}</Row>
         </>
       )}

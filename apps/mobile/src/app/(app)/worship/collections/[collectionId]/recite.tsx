@@ -1,0 +1,1 @@
+export { CollectionTasbihScreen as default } from '../../../../../features/tasbih/collection-tasbih-screen';

@@ -1,0 +1,1 @@
+export { EditDhikrScreen as default } from '../../../../features/dhikr/dhikr-form-screen';

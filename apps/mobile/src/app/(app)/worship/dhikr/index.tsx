@@ -1,0 +1,1 @@
+export { DhikrListScreen as default } from '../../../../features/dhikr/dhikr-list-screen';

@@ -1,0 +1,1 @@
+export { NewDhikrScreen as default } from '../../../../features/dhikr/dhikr-form-screen';

@@ -1,0 +1,56 @@
+import type { en } from './en';
+
+export const id: typeof en = {
+  transliteration: 'Bacaan Latin',
+  meaning: 'Arti',
+  countUnit: 'kali',
+  times: '{{value, number}}×',
+  fraction: '{{value, number}} / {{total, number}}',
+  stepsDone: '{{value}} dari {{total}} dibaca hari ini',
+  opensTasbih: 'Membuka tasbih',
+  overview: {
+    tasbih: 'Tasbih',
+    countToday: '{{value, number}} hari ini',
+    collections: 'Zikir',
+    listHint: 'Cari, atau tambah sendiri',
+  },
+  collections: {
+    morning: { title: 'Zikir pagi', occasion: 'Setelah Subuh' },
+    evening: { title: 'Zikir petang', occasion: 'Setelah Asar' },
+    'after-prayer': { title: 'Setelah salat', occasion: 'Lima kali sehari' },
+    'before-sleep': { title: 'Sebelum tidur', occasion: 'Di malam hari' },
+    general: { title: 'Tasbih umum', occasion: 'Kapan saja' },
+    ramadan: { title: 'Ramadan', occasion: 'Berbuka, Lailatulqadar' },
+  },
+  restrictions: { afterFajr: 'Hanya setelah Subuh', afterFajrAndMaghrib: 'Hanya setelah Subuh dan Magrib' },
+  recite: { unstarted: 'Mulai membaca', started: 'Lanjutkan membaca', complete: 'Baca lagi' },
+  list: {
+    title: 'Semua zikir',
+    search: 'Cari nama, bacaan, atau arti',
+    add: 'Tambah zikir sendiri',
+    custom: 'Zikir pribadi',
+    edit: 'Ubah {{title}}',
+    empty: { title: 'Zikir tidak ditemukan', message: 'Coba ejaan lain, atau satu kata dari artinya.' },
+  },
+  reading: {
+    title: 'Pengaturan bacaan',
+    arabicSize: 'Ukuran Arab',
+    smaller: 'Perkecil teks Arab',
+    larger: 'Perbesar teks Arab',
+  },
+  form: {
+    newTitle: 'Zikir baru',
+    editTitle: 'Ubah zikir',
+    name: 'Nama',
+    suggestedCount: 'Jumlah bacaan',
+    optionalText: 'Teks (opsional)',
+    arabic: 'Teks Arab',
+    saved: 'Zikir disimpan',
+  },
+  deletion: {
+    action: 'Hapus zikir',
+    title: 'Hapus “{{title}}”?',
+    message: 'Teks dan targetnya akan dihapus. Hitungan yang sudah ada tetap masuk dalam total.',
+    done: 'Zikir dihapus',
+  },
+};
