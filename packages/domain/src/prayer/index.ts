@@ -1,1 +1,4 @@
-export {};
+export * from './prayer-day.ts';
+export * from './prayer-schemas.ts';
+export * from './prayer-times.ts';
+export * from './utc-offsets.ts';

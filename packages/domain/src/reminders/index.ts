@@ -1,1 +1,2 @@
-export {};
+export * from './plan-reminders.ts';
+export * from './reminder-kinds.ts';

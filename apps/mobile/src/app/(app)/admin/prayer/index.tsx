@@ -1,0 +1,1 @@
+export { AdminPrayerScreen as default } from '../../../../features/prayer/admin-prayer-screen';

@@ -1,0 +1,1 @@
+export { CampusLocationScreen as default } from '../../../../features/prayer/campus-location-screen';

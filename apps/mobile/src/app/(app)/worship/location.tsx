@@ -1,0 +1,1 @@
+export { ChosenLocationScreen as default } from '../../../features/prayer/chosen-location-screen';

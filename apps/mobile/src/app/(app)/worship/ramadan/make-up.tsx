@@ -1,0 +1,1 @@
+export { MakeUpScreen as default } from '../../../../features/ramadan/make-up-screen';
