@@ -3,7 +3,7 @@ import {
   formatCoordinates,
   getDateAtLocation,
   getUpcomingRamadanYear,
-  RAMADAN_MONTH,
+  resolveRamadanPeriod,
   type PrayerSettings,
   type ZonedPrayerLocation,
 } from '@campus/domain';
@@ -59,10 +59,11 @@ function LocationSummary({ location, today }: { location: ZonedPrayerLocation; t
 
 function SettingsSummary({ settings }: { settings: PrayerSettings }): ReactNode {
   const { t } = useTranslation('prayer');
-  const { formatHijriMonth } = usePrayerFormatters();
+  const { formatRamadanTitle } = usePrayerFormatters();
   const location = settings.location && { ...settings.location, utcOffsets: settings.utcOffsets };
   const today = getDateAtLocation(location, useCurrentMinuteMs());
   const hijriYear = getUpcomingRamadanYear(today);
+  const overrides = { announced: settings.announcements, personal: [] };
   return (
     <>
       {location ? (
@@ -75,11 +76,11 @@ function SettingsSummary({ settings }: { settings: PrayerSettings }): ReactNode 
           action={{ label: t('admin.setLocation'), onPress: openLocationForm }}
         />
       )}
-      <Section title={formatHijriMonth({ year: hijriYear, month: RAMADAN_MONTH })}>
+      <Section title={formatRamadanTitle(resolveRamadanPeriod(overrides, hijriYear))}>
         <RamadanDatesEditor
           source="announced"
           hijriYear={hijriYear}
-          overrides={{ announced: settings.announcements, personal: [] }}
+          overrides={overrides}
           mutation={useSaveAnnouncement()}
         />
       </Section>

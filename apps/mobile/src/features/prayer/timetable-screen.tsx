@@ -4,7 +4,6 @@ import {
   getDateAtLocation,
   getUpcomingRamadanYear,
   listConsecutiveDates,
-  RAMADAN_MONTH,
   resolveHijriDate,
   resolveRamadanPeriod,
   type CalendarOverrides,
@@ -39,13 +38,12 @@ interface LocationTimetableProps {
 function LocationTimetable({ location, overrides }: LocationTimetableProps): ReactNode {
   const { t } = useTranslation('prayer');
   const { formatMonth } = useFormatters();
-  const { formatHijriMonth } = usePrayerFormatters();
+  const { formatRamadanTitle } = usePrayerFormatters();
   const [range, setRange] = useState<(typeof RANGES)[number]>('month');
   const [monthOffset, setMonthOffset] = useState(0);
   const today = getDateAtLocation(location, useCurrentMinuteMs());
   const month = DateTime.fromISO(today, { zone: 'utc' }).startOf('month').plus({ months: monthOffset });
   const ramadan = resolveRamadanPeriod(overrides, getUpcomingRamadanYear(today));
-  const ramadanTitle = formatHijriMonth({ year: ramadan.hijriYear, month: RAMADAN_MONTH });
   const dates =
     range === 'month'
       ? listConsecutiveDates(getCalendarDate(month.toString()), month.endOf('month').day)
@@ -81,9 +79,7 @@ function LocationTimetable({ location, overrides }: LocationTimetableProps): Rea
           />
         ) : (
           <Text variant="bodyStrong" role="heading" align="center" style={{ paddingVertical: 12 }}>
-            {ramadan.firstDay.source === 'estimate'
-              ? t('estimatedDate', { date: ramadanTitle })
-              : ramadanTitle}
+            {formatRamadanTitle(ramadan)}
           </Text>
         )}
       </Column>

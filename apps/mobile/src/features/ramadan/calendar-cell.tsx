@@ -66,7 +66,7 @@ export function CalendarCell({ period, date, today, entry, onPress }: CalendarCe
         align="center"
         style={[
           styles.content,
-          fast && { backgroundColor: colors[FAST_BACKGROUNDS[fast]] },
+          { backgroundColor: colors[fast ? FAST_BACKGROUNDS[fast] : 'background'] },
           date === today && { borderColor: colors.accent },
         ]}
       >

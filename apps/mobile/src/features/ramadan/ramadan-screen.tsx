@@ -3,7 +3,6 @@ import {
   EMPTY_RAMADAN_DAY,
   getUpcomingRamadanYear,
   listLogDates,
-  RAMADAN_MONTH,
   resolveHijriDate,
   resolveRamadanPeriod,
   SHABAN_MONTH,
@@ -33,7 +32,7 @@ const PAST_YEAR_COUNT = 10;
 
 function RamadanLogScreen({ state }: { state: RamadanState }): ReactNode {
   const { t } = useTranslation('ramadan');
-  const { formatHijriMonth } = usePrayerFormatters();
+  const { formatRamadanTitle } = usePrayerFormatters();
   const { log, overrides, today } = state;
   const { year, month } = resolveHijriDate(overrides, today);
   const [hijriYear, setHijriYear] = useState(month >= SHABAN_MONTH ? year : year - 1);
@@ -54,7 +53,7 @@ function RamadanLogScreen({ state }: { state: RamadanState }): ReactNode {
         <RamadanSummaryCard period={period} state={state} />
         <Card gap={0} style={{ padding: 4 }}>
           <PageButtons
-            title={formatHijriMonth({ year: hijriYear, month: RAMADAN_MONTH })}
+            title={formatRamadanTitle(period)}
             index={hijriYear}
             firstIndex={year - PAST_YEAR_COUNT}
             lastIndex={getUpcomingRamadanYear(today)}

@@ -52,15 +52,15 @@ function ReminderGroups({ enabledKinds }: { enabledKinds: ReminderKind[] }): Rea
       {REMINDER_GROUPS.filter((group) => group !== 'attendance' || !isGuest).map((group) => (
         <Section key={group} title={t(`groups.${group}`)}>
           <ListGroup>
-            {REMINDER_KINDS_BY_GROUP[group].map((kind) => (
+            {REMINDER_KINDS_BY_GROUP[group].flatMap((kind) => [
               <ReminderRow
                 key={kind}
                 kind={kind}
                 isEnabled={enabledKinds.includes(kind)}
                 prayerDay={prayerDay}
-              />
-            ))}
-            {group === 'ramadan' && enabledKinds.includes('sahur') && <SahurLeadRow />}
+              />,
+              kind === 'sahur' && enabledKinds.includes(kind) && <SahurLeadRow key="sahurLead" />,
+            ])}
           </ListGroup>
         </Section>
       ))}

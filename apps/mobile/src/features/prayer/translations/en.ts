@@ -14,7 +14,7 @@ export const en = {
   chosenLocation: 'My location',
   changeLocation: '{{location}}. Change location',
   hijriMonth: '{{month}} {{year}} AH',
-  estimatedDate: '{{date}} (estimate)',
+  estimatedHijriMonth: '{{month}} {{year}} AH (estimate)',
   hijriMonths: [
     'Muharram',
     'Safar',

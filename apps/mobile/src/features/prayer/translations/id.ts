@@ -16,7 +16,7 @@ export const id: typeof en = {
   chosenLocation: 'Lokasiku',
   changeLocation: '{{location}}. Ubah lokasi',
   hijriMonth: '{{month}} {{year}} H',
-  estimatedDate: '{{date}} (perkiraan)',
+  estimatedHijriMonth: '{{month}} {{year}} H (perkiraan)',
   hijriMonths: [
     'Muharam',
     'Safar',
