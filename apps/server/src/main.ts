@@ -1,22 +1,20 @@
-import { readFile } from 'node:fs/promises';
-import { pino } from 'pino';
-import { createFilePhotoStore } from './adapters/file-photo-store.ts';
+import { openFilePhotoStore, openS3PhotoStore } from './adapters/open-photo-store.ts';
 import { createSmtpMailSender } from './adapters/smtp-mail-sender.ts';
-import { parseVariables, productionVariablesSchema } from './configuration.ts';
+import { parseVariables, productionVariablesSchema, s3VariablesSchema } from './configuration.ts';
+import { createLogger } from './create-logger.ts';
+import { readTlsCredentials } from './http/tls-credentials.ts';
 import { runEntryPoint } from './operator-error.ts';
 import { startServer } from './start-server.ts';
 
 await runEntryPoint(async () => {
   const variables = parseVariables(productionVariablesSchema, process.env);
-  const { TLS_CERT_FILE, TLS_KEY_FILE } = variables;
-  const tls =
-    TLS_CERT_FILE && TLS_KEY_FILE
-      ? { cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) }
-      : undefined;
+  const tls = await readTlsCredentials(variables);
   const adapters = {
-    photoStore: await createFilePhotoStore(variables.PHOTO_DIRECTORY),
+    photoStore: variables.PHOTO_DIRECTORY
+      ? await openFilePhotoStore(variables.PHOTO_DIRECTORY)
+      : await openS3PhotoStore(parseVariables(s3VariablesSchema, process.env)),
     mailSender: createSmtpMailSender(variables.SMTP_URL, variables.MAIL_FROM),
-    logger: pino(),
+    logger: createLogger(variables.LOG_LEVEL),
   };
   await startServer(variables, adapters, { tls, trustedProxy: variables.TRUSTED_PROXY });
 });

@@ -2,17 +2,12 @@ import { fsync, openSync } from 'node:fs';
 import { mkdir, opendir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { ApiError } from '../api-error.ts';
-import type { PhotoStore } from './photo-store.ts';
+import { throwStoreUnavailable, type PhotoStore } from './photo-store.ts';
 
 const syncDescriptor = promisify(fsync);
 
-function throwUnavailable(cause: unknown): never {
-  throw new ApiError('service_unavailable', 'photo store is unavailable', { cause });
-}
-
 function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
-  return error.code === 'ENOENT' ? undefined : throwUnavailable(error);
+  return error.code === 'ENOENT' ? undefined : throwStoreUnavailable(error);
 }
 
 export async function createFilePhotoStore(directory: string): Promise<PhotoStore> {
@@ -20,7 +15,7 @@ export async function createFilePhotoStore(directory: string): Promise<PhotoStor
   const directoryDescriptor = openSync(directory, 'r');
 
   async function deletePhoto(key: string): Promise<void> {
-    await rm(join(directory, key), { force: true }).catch(throwUnavailable);
+    await rm(join(directory, key), { force: true }).catch(throwStoreUnavailable);
   }
 
   return {
@@ -31,13 +26,13 @@ export async function createFilePhotoStore(directory: string): Promise<PhotoStor
         await syncDescriptor(directoryDescriptor);
       } catch (error) {
         await deletePhoto(key);
-        throwUnavailable(error);
+        throwStoreUnavailable(error);
       }
     },
     readPhoto: (key) => readFile(join(directory, key)).catch(ignoreMissingFile),
     deletePhoto,
     async *listPhotos() {
-      for await (const entry of await opendir(directory)) {
+      for await (const entry of await opendir(directory).catch(throwStoreUnavailable)) {
         const stats = await stat(join(directory, entry.name)).catch(ignoreMissingFile);
         if (stats?.isFile()) yield { key: entry.name, modifiedAt: stats.mtime };
       }

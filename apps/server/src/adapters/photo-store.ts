@@ -1,3 +1,5 @@
+import { ApiError } from '../api-error.ts';
+
 export interface StoredPhoto {
   key: string;
   modifiedAt: Date;
@@ -12,4 +14,8 @@ export interface PhotoStore {
   /** Also resolves when `key` does not exist. */
   deletePhoto(key: string): Promise<void>;
   listPhotos(): AsyncIterable<StoredPhoto>;
+}
+
+export function throwStoreUnavailable(cause: unknown): never {
+  throw new ApiError('service_unavailable', 'photo store is unavailable', { cause });
 }

@@ -7,9 +7,10 @@ export async function pingDatabase(database: Database): Promise<void> {
   await sql`select 1`.execute(database);
 }
 
-export async function connectDatabase(databaseUrl: string): Promise<Database> {
+/** Without `queryTimeoutMs`, a statement can run for as long as a migration needs. */
+export async function connectDatabase(databaseUrl: string, queryTimeoutMs?: number): Promise<Database> {
   const database: Database = new Kysely({
-    dialect: new PostgresDialect({ pool: createConnectionPool(databaseUrl) }),
+    dialect: new PostgresDialect({ pool: createConnectionPool(databaseUrl, queryTimeoutMs) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   await pingDatabase(database).catch((error: Error) => {

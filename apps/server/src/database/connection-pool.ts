@@ -9,6 +9,11 @@ const FOREIGN_KEY_VIOLATION = '23503';
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention, system error.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|58)/;
 
+type TimeoutOptions = Pick<
+  pg.PoolConfig,
+  'connectionTimeoutMillis' | 'query_timeout' | 'statement_timeout' | 'idle_in_transaction_session_timeout'
+>;
+
 function throwUnavailable(cause: unknown): never {
   throw new ApiError('service_unavailable', 'database is unavailable', { cause });
 }
@@ -30,13 +35,34 @@ function createTypeOverrides(): pg.CustomTypesConfig {
   return types;
 }
 
+export function createTimeoutOptions(queryTimeoutMs: number | undefined): TimeoutOptions {
+  return {
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Enforced by the client, for a database that does not answer.
+    query_timeout: queryTimeoutMs,
+    // Enforced by PostgreSQL, which thereby releases the locks of a client that has disconnected.
+    statement_timeout: queryTimeoutMs,
+    idle_in_transaction_session_timeout: queryTimeoutMs,
+  };
+}
+
+async function executeQuery(client: pg.PoolClient, text: string, values: unknown[]): Promise<unknown> {
+  try {
+    return await client.query(text, values);
+  } catch (error) {
+    // After a client-side timeout the transaction can still be open, so the pool must not reuse the connection.
+    if (!(error instanceof pg.DatabaseError)) void client.end();
+    return translateQueryError(error);
+  }
+}
+
 /** Creates a pool whose transient failures reject with the ApiError `service_unavailable`. */
-export function createConnectionPool(databaseUrl: string): PostgresPool {
+export function createConnectionPool(databaseUrl: string, queryTimeoutMs?: number): PostgresPool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeOverrides(),
+    ...createTimeoutOptions(queryTimeoutMs),
   });
   // An "error" event without a listener ends the process. The pool replaces the broken connection by itself.
   const ignoreConnectionError = (): void => undefined;
@@ -47,8 +73,7 @@ export function createConnectionPool(databaseUrl: string): PostgresPool {
     options: pool.options,
     async connect() {
       const client = await pool.connect().catch(throwUnavailable);
-      const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query(text, values).catch(translateQueryError);
+      const query = (text: string, values: unknown[]): Promise<unknown> => executeQuery(client, text, values);
       return { query, release: () => client.release() } as PostgresPoolClient;
     },
     end: () => pool.end(),

@@ -1,8 +1,23 @@
 import type { FastifyRequest } from 'fastify';
+import type * as v from 'valibot';
 import { ApiError } from '../api-error.ts';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
 const LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fieldSize: 16 * 1024, fields: 8 };
+
+export interface MultipartSchema {
+  /** The schema of each text part. The value of an object or array schema is sent as JSON. */
+  fields?: Record<string, v.GenericSchema>;
+  /** The content type of each file part. */
+  files: Record<string, string>;
+}
+
+declare module 'fastify' {
+  interface FastifySchema {
+    /** Describes a multipart body in the OpenAPI document. The handler reads and validates the parts. */
+    multipart?: MultipartSchema;
+  }
+}
 
 interface MultipartForm {
   fields: Map<string, string>;

@@ -1,4 +1,4 @@
-import { ApiError } from '../../src/api-error.ts';
+import { throwStoreUnavailable } from '../../src/adapters/photo-store.ts';
 
 export function createMemoryPhotoStore(clock) {
   const photos = new Map();
@@ -9,7 +9,7 @@ export function createMemoryPhotoStore(clock) {
       isFull = value;
     },
     async writePhoto(key, jpeg) {
-      if (isFull) throw new ApiError('service_unavailable', 'photo store is unavailable');
+      if (isFull) throwStoreUnavailable(new Error('no space left'));
       photos.set(key, { jpeg, modifiedAt: new Date(clock.getNowMs()) });
     },
     readPhoto: async (key) => photos.get(key)?.jpeg,
