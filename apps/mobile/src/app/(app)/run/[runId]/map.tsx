@@ -1,0 +1,1 @@
+export { RunMapScreen as default } from '../../../../features/runs/run-map-screen';

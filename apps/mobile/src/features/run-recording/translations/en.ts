@@ -1,0 +1,36 @@
+export const en = {
+  title: 'Record a run',
+  start: 'Start',
+  pause: 'Pause',
+  resume: 'Resume',
+  finish: 'Finish',
+  locationPurpose: 'Your location is needed to draw your route and measure its distance.',
+  status: { recording: 'Recording run', paused: 'Run paused', interrupted: 'Run interrupted' },
+  gps: {
+    searching: 'Finding GPS…',
+    weak: 'Weak GPS signal',
+    ready: 'GPS ready',
+    tracking: 'Good GPS signal',
+    lost: 'GPS signal lost',
+  },
+  notice: {
+    weak: 'Move to open sky. Distance counts only once the signal is good.',
+    lost: 'Your time keeps counting. Distance catches up when the signal returns.',
+    interrupted: 'Recording stopped on {{time}}, when the app was closed. Your run up to then is safe.',
+    startFailed: 'Your phone didn’t let recording start. Keep the app open and try again.',
+  },
+  notification: { title: 'Recording your run', body: 'Tap to open the app and see your progress.' },
+  finishSheet: {
+    title: 'Finish this run?',
+    shortTitle: 'Save this short run?',
+    shortMessage: 'It’s under 30 seconds or 10 metres, so it may have started by accident.',
+    save: 'Save run',
+    cancel: 'Not yet',
+    saved: 'Run saved',
+  },
+  discard: {
+    action: 'Discard run',
+    title: 'Discard this run?',
+    message: 'Its route, distance and time will be lost.',
+  },
+};
