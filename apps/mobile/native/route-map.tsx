@@ -7,7 +7,7 @@ import { ROUTE_STYLE } from '../src/features/runs/route-style';
 import { useTheme } from '../src/ui/theme';
 import { DURATIONS_MS, RADII } from '../src/ui/tokens';
 
-const INITIAL_SPAN = { latitudeDelta: 0.006, longitudeDelta: 0.006 };
+const FOLLOW_SPAN = { latitudeDelta: 0.006, longitudeDelta: 0.006 };
 /** How long the map stays where the user dragged it before it follows the runner again. */
 const FOLLOW_DELAY_MS = 8 * SECOND_MS;
 const GOOGLE_MUTED_STYLE = [
@@ -32,6 +32,7 @@ export function NativeRouteMap({ segments, position, isInteractive, insets }: Ro
   const { colors, isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
   const draggedAtMsRef = useRef(0);
+  const isShowingWholeRouteRef = useRef(false);
   const [isMapReady, setIsMapReady] = useState(false);
   const [height, setHeight] = useState(0);
   const lines = useMemo(() => segments.map((segment) => segment.map(toLatLng)), [segments]);
@@ -45,16 +46,19 @@ export function NativeRouteMap({ segments, position, isInteractive, insets }: Ro
       const { padding } = ROUTE_STYLE;
       const edgePadding = { top: padding, right: padding, bottom: padding, left: padding };
       mapRef.current?.fitToCoordinates(lines.flat(), { edgePadding, animated: false });
+    } else if (isShowingWholeRouteRef.current) {
+      mapRef.current?.animateToRegion({ ...toLatLng(position), ...FOLLOW_SPAN }, DURATIONS_MS.transition);
     } else if (Date.now() - draggedAtMsRef.current > FOLLOW_DELAY_MS) {
       mapRef.current?.animateCamera({ center: toLatLng(position) }, { duration: DURATIONS_MS.transition });
     }
+    isShowingWholeRouteRef.current = !position;
   }, [isMapReady, height, lines, position]);
 
   if (!endPoint) return null;
   return (
     <MapView
       ref={mapRef}
-      initialRegion={{ ...toLatLng(endPoint), ...INITIAL_SPAN }}
+      initialRegion={{ ...toLatLng(endPoint), ...FOLLOW_SPAN }}
       mapPadding={{ top: 0, right: 0, bottom: 0, left: 0, ...insets }}
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
       customMapStyle={isDark ? undefined : GOOGLE_MUTED_STYLE}

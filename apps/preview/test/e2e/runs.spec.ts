@@ -70,7 +70,10 @@ test('after the app is killed, the next launch explains the interruption and off
 
 test('a guest’s run is in the history after a restart', async ({ phone }) => {
   await phone.launchApp(null, '/', { isOnline: false });
-  await phone.pressButton('GUESTLABEL');
+  await phone.fillField('E-mail', 'siti@campus.example');
+  await phone.fillField('Password', 'password');
+  await phone.pressButton('Sign in');
+  await phone.pressButton('Continue without an account');
   await recordCampusLoop(phone);
   await saveRun(phone);
 

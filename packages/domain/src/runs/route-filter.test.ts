@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildLine, buildPoint } from '../../test/run-factories.ts';
 import { computeRunDistanceM, filterRunPoints, INITIAL_ROUTE_FILTER } from './route-filter.ts';
@@ -29,9 +29,12 @@ test.each([
     420,
   ],
   ['a last step that is too early to be sampled', [[...buildLine(0, 60), buildPoint(64, 21)]], 64],
-  ['a walk at 1 m/s', [buildLine(0, 300, { stepM: 1, stepSeconds: 1 })], 300],
 ])('measures %s', (_description, segments, expectedM) => {
   expect(computeRunDistanceM(segments)).toBeCloseTo(expectedM, 0);
+});
+
+test('loses less than the minimum step of 3 m on a walk at 1 m/s', () => {
+  expect(computeRunDistanceM([buildLine(0, 300, { stepM: 1, stepSeconds: 1 })])).toBeGreaterThan(297);
 });
 
 test('recovers at the third fix after a first fix that is 5 km off', () => {

@@ -61,5 +61,5 @@ export function RecordingControls({ run, isStarting, onStart }: RecordingControl
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minHeight: 64 },
+  button: { flexGrow: 1, minHeight: 60 },
 });

@@ -41,8 +41,7 @@ export interface RunRecorder {
 }
 
 function toRunPoint({ lat, lng, timeMs, accuracyM }: LocationFix): RunPoint {
-  // Seven decimals resolve about 1 cm. More digits would only enlarge the upload.
-  return { lat: Number(lat.toFixed(7)), lng: Number(lng.toFixed(7)), t: timeMs, acc: Math.ceil(accuracyM) };
+  return { lat, lng, t: timeMs, acc: Math.ceil(accuracyM) };
 }
 
 export function createRunRecorder({ device, publicApi }: AppRuntime, scope: UserScope): RunRecorder {

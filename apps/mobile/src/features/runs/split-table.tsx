@@ -10,8 +10,10 @@ import { RADII } from '../../ui/tokens';
 import { useRunFormatters } from './use-run-formatters';
 
 const SLOWER_BAR_OPACITY = 0.35;
+// Speeds within a run differ by a few percent, which proportional bars would hide.
+const BAR_LENGTH_EXPONENT = 3;
 
-/** One row for each kilometre, with a bar whose length is proportional to the speed. */
+/** One row for each kilometre, with a bar that is longer for a faster one. */
 export function SplitTable({ splits }: { splits: RunTotals[] }): ReactNode {
   const { t } = useTranslation('runs');
   const { colors } = useTheme();
@@ -25,6 +27,7 @@ export function SplitTable({ splits }: { splits: RunTotals[] }): ReactNode {
         : formatKilometers(index * KILOMETER_M + split.distanceM);
     const pace = formatPace(split);
     const speedFraction = fastestPaceSecondsPerKm / computePaceSecondsPerKm(split);
+    const widthPercent = 100 * speedFraction ** BAR_LENGTH_EXPONENT;
     const opacity = speedFraction === 1 ? 1 : SLOWER_BAR_OPACITY;
     return (
       <Row key={index} accessible aria-label={t('splits.row', { kilometer, pace })} gap={12}>
@@ -33,10 +36,7 @@ export function SplitTable({ splits }: { splits: RunTotals[] }): ReactNode {
         </Text>
         <Column flex={1}>
           <View
-            style={[
-              styles.bar,
-              { width: `${speedFraction * 100}%`, backgroundColor: colors.accent, opacity },
-            ]}
+            style={[styles.bar, { width: `${widthPercent}%`, backgroundColor: colors.accent, opacity }]}
           />
         </Column>
         <Text variant="secondaryStrong" align="right" style={styles.cell}>
@@ -59,5 +59,5 @@ export function SplitTable({ splits }: { splits: RunTotals[] }): ReactNode {
 
 const styles = StyleSheet.create({
   cell: { minWidth: 42, fontVariant: ['tabular-nums'] },
-  bar: { height: 14, borderRadius: RADII.full },
+  bar: { minWidth: 14, height: 14, borderRadius: RADII.full },
 });
