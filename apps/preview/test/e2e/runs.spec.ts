@@ -19,7 +19,7 @@ async function saveRun(phone) {
   await phone.pressButton('Pause');
   await phone.pressButton('Finish');
   await phone.pressButton('Save run');
-  await phone.getText('Run saved').click();
+  await phone.getText('Run saved').waitFor();
 }
 
 test('acceptance check 5: with location refused, Start run shows the settings prompt', async ({

@@ -37,6 +37,16 @@ test('runs: before the start', async ({ campus, phone, captureScreen }) => {
   await captureScreen('run-start-failed', t('runRecording:notice.startFailed'));
 });
 
+test('runs: no fix yet', async ({ campus, page, phone, captureScreen }) => {
+  await phone.launchApp(await createUser(campus), '/run');
+  await page.evaluate(() => {
+    window.preview.runtime.device.location.watchFixes = () => new Promise(() => {});
+  });
+
+  await phone.pressButton(phone.t('runs:startRun'));
+  await captureScreen('run-gps-searching', phone.t('runRecording:gps.searching'));
+});
+
 test('runs: recording', async ({ campus, page, phone, captureScreen }) => {
   const { t } = phone;
   await phone.launchApp(await createUser(campus), '/run/record', { replaySpeed: 90 });
@@ -49,6 +59,7 @@ test('runs: recording', async ({ campus, page, phone, captureScreen }) => {
   await phone.setTime('2027-01-11T08:16:00+07:00');
   await captureScreen('run-signal-lost', t('runRecording:gps.lost'));
   await phone.pressButton(t('back'));
+  await captureScreen('run-tab-recording', t('runs:noRuns.title'));
   await phone.openTab(t('tabs.profile'));
   await captureScreen('run-banner', t('runRecording:status.recording'));
   await phone.setConditions({ isOnline: true });
@@ -81,6 +92,7 @@ test('runs: no distance in 25 hours', async ({ campus, phone, captureScreen }) =
 
   await captureScreen('run-finish-short', t('runRecording:finishSheet.shortTitle'));
   await phone.pressButton(t('runRecording:finishSheet.save'));
-  await phone.getText(t('runRecording:finishSheet.saved')).click();
+  await phone.getText(t('runRecording:finishSheet.saved')).waitFor();
+  await phone.page.reload();
   await captureScreen('run-detail-refused', t('errors:run_too_long'));
 });

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@campus/domain';
 import { expect } from 'vitest';
-import { buildLine, buildRun, START_MS } from '../../../../../packages/domain/test/run-factories';
+import { buildLine, START_MS } from '../../../../../packages/domain/test/run-factories';
 import { test as campusTest } from '../../../../server/test/attendance-fixture';
 import { saveRun } from '../../../test/run-driver';
 import { loseResponse, startTestPhone } from '../../../test/test-phone';
