@@ -38,6 +38,7 @@ export interface AccountManager {
 
 export function createAccountManager(device: DeviceServices, transport: HttpTransport): AccountManager {
   const store = createStore<AccountState>(() => ({ user: null, scope: null, revocation: null }));
+  const publicApi = createApiClient(transport);
   const runExclusively = pLimit(1);
   let identity: Identity | null = null;
 
@@ -75,7 +76,8 @@ export function createAccountManager(device: DeviceServices, transport: HttpTran
     await saveIdentity({ user, tokens });
     const scope = await openUserScope(device, {
       storageId: await claimStorageId(device, user?.id ?? GUEST_OWNER_ID),
-      api: tokens ? createUserApi(tokens) : createApiClient(transport),
+      api: tokens ? createUserApi(tokens) : publicApi,
+      publicApi,
       isGuest: user === null,
     });
     store.setState({ user, scope });
@@ -93,9 +95,7 @@ export function createAccountManager(device: DeviceServices, transport: HttpTran
   function revokeRefreshToken(refreshToken: string): void {
     // Sign-out does not wait for the network. A token that is not revoked expires by itself.
     const request = { method: 'POST', path: '/auth/sign-out', body: { refreshToken } } as const;
-    createApiClient(transport)
-      .requestNoContent(request)
-      .catch(() => undefined);
+    publicApi.requestNoContent(request).catch(() => undefined);
   }
 
   return {

@@ -22,19 +22,23 @@ export interface UserScope extends UserStorage {
 interface UserScopeOptions {
   storageId: string;
   api: ApiClient;
+  publicApi: ApiClient;
   isGuest: boolean;
 }
 
 export async function openUserScope(
   device: DeviceServices,
-  { storageId, api, isGuest }: UserScopeOptions,
+  { storageId, api, publicApi, isGuest }: UserScopeOptions,
 ): Promise<UserScope> {
   const storage = await openUserStorage(device, storageId);
   const queryClient = createQueryClient();
   const closeListeners = new Set<() => Promise<void>>();
   const notifyChange = (kind: string): void => void queryClient.invalidateQueries({ queryKey: [kind] });
 
-  const sync = createSyncEngine({ ...storage, api, clock: device.clock, notifyChange }, SYNC_REGISTRY);
+  const sync = createSyncEngine(
+    { ...storage, api, publicApi, clock: device.clock, notifyChange },
+    SYNC_REGISTRY,
+  );
   // A guest's records stay in the outbox until an account takes over the database.
   if (isGuest) sync.stop();
 

@@ -23,6 +23,7 @@ export function RootLayout(): ReactNode {
         <Stack.Protected guard={user === null} redirectTo="(app)">
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="sign-up" />
+          <Stack.Screen name="reset-password" />
         </Stack.Protected>
       </Stack>
       <ToastHost />

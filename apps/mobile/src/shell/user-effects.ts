@@ -1,4 +1,4 @@
-import { useUserRefresh } from '../features/auth/use-user-refresh';
+import { useUserRefresh } from '../features/auth/current-user-queries';
 import { useReminderScheduling } from '../features/reminders/use-reminder-scheduling';
 import { useRunLifecycle } from '../features/run-recording/use-run-lifecycle';
 

@@ -7,6 +7,7 @@ import * as outboxRepository from './outbox-repository';
 
 export interface SyncContext extends UserStorage {
   api: ApiClient;
+  publicApi: ApiClient;
   clock: Clock;
   /** Reports that records of `kind`, or their upload states, changed. */
   notifyChange(kind: string): void;

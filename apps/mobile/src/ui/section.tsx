@@ -5,7 +5,7 @@ import { Text } from './text';
 
 interface SectionProps extends PropsWithChildren {
   title: string;
-  action?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+  action?: Pick<ButtonProps, 'label' | 'aria-label' | 'icon' | 'onPress'>;
 }
 
 export function Section({ title, action, children }: SectionProps): ReactNode {

@@ -1,4 +1,4 @@
-import { addDays } from '@campus/domain';
+import { addDays, WEEKDAYS } from '@campus/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { DateTime } from 'luxon';
@@ -15,8 +15,6 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { RADII } from './tokens';
 import { Touchable } from './touchable';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 interface WeekStripProps {
   date: string;

@@ -10,8 +10,7 @@ test('admin: areas', async ({ campus, phone, captureScreen }) => {
   const { t } = phone;
   await phone.launchApp(await createAdministrator(campus), '/admin');
 
-  await captureScreen('admin', t('admin:areas.subtitle'));
-  await phone.pressRow(t('admin:areas.subtitle'));
+  await phone.pressRow(t('admin:menu.areas.subtitle'));
   await captureScreen('admin-areas-empty', t('areas:empty.title'));
   await phone.pressButton(t('areas:newArea'));
   await phone.fillField(t('areas:centre'), 'Bandung');

@@ -5,6 +5,12 @@ export const DEMO_ADMINISTRATOR = {
   studentNumber: '198503142010',
 };
 
+export const DEMO_LECTURER = {
+  email: 'lecturer@campus.example',
+  fullName: 'Hendra Wijaya',
+  studentNumber: '197911052008',
+};
+
 export const DEMO_STUDENTS = [
   'Siti Nurhaliza',
   'Budi Santoso',
@@ -28,6 +34,7 @@ export function formatDemoAccounts(): string {
   return [
     `Demo accounts, all with the password ${DEMO_PASSWORD}:`,
     `  student        ${DEMO_STUDENTS[0]?.email}`,
+    `  lecturer       ${DEMO_LECTURER.email}`,
     `  administrator  ${DEMO_ADMINISTRATOR.email}`,
   ].join('\n');
 }

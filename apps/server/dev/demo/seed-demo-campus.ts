@@ -1,5 +1,4 @@
 import {
-  addDays,
   formatInstant,
   getLocalDate,
   getTimeOfDay,
@@ -11,17 +10,16 @@ import {
 import * as areaService from '../../src/features/areas/area-service.ts';
 import type { Actor } from '../../src/features/auth/auth-repository.ts';
 import { hashPassword } from '../../src/features/auth/password-hashing.ts';
-import * as reviewService from '../../src/features/reviews/review-service.ts';
 import * as sessionService from '../../src/features/sessions/session-service.ts';
 import * as userRepository from '../../src/features/users/user-repository.ts';
 import type { ServerContext } from '../../src/server-context.ts';
-import { DEMO_ADMINISTRATOR, DEMO_PASSWORD, DEMO_STUDENTS } from './demo-accounts.ts';
-import { DEMO_AREAS, ENGINEERING_HALL } from './demo-areas.ts';
-import { submitDemoCheckIn } from './demo-check-ins.ts';
+import { DEMO_ADMINISTRATOR, DEMO_LECTURER, DEMO_PASSWORD, DEMO_STUDENTS } from './demo-accounts.ts';
+import { ENGINEERING_HALL } from './demo-areas.ts';
 import { seedDemoDhikr } from './demo-dhikr.ts';
 import { seedDemoMotorcycle } from './demo-motorcycle.ts';
 import { seedDemoPrayerSettings } from './demo-prayer-settings.ts';
 import { seedDemoRuns } from './demo-runs.ts';
+import { seedDemoTerm } from './demo-term.ts';
 
 async function ensureAccount(
   context: ServerContext,
@@ -39,42 +37,6 @@ async function ensureAccount(
     }));
   if (!user) throw new Error(`demo account ${profile.email} was created by another process`);
   return { userId: user.id, authSessionId: user.id, isAdmin };
-}
-
-async function seedPastSessions(
-  context: ServerContext,
-  administrator: Actor,
-  students: Actor[],
-): Promise<void> {
-  const today = getLocalDate(context.clock.getNowMs(), context.campusTimeZone);
-  for (const [areaIndex, areaInput] of DEMO_AREAS.entries()) {
-    const area = await areaService.createArea(context, areaInput);
-    const date = addDays(today, -1 - areaIndex);
-    const session = await sessionService.createSession(context, administrator, {
-      courseId: null,
-      areaId: area.id,
-      date,
-      startTime: '08:00',
-      endTime: '09:40',
-    });
-    for (const [studentIndex, { userId }] of students.entries()) {
-      const { id } = await submitDemoCheckIn(context, {
-        session,
-        userId,
-        studentIndex,
-        minutesAfterStart: (studentIndex * 5 + areaIndex * 3) % 20,
-        uploadDelayMs: studentIndex === areaIndex + 4 ? 5 * HOUR_MS : 0,
-      });
-      if (studentIndex === areaIndex - 2) {
-        await reviewService.rejectCheckIn(
-          context,
-          administrator,
-          id,
-          'Your face is not visible in the photo.',
-        );
-      }
-    }
-  }
 }
 
 async function ensureOpenSession(context: ServerContext, administrator: Actor): Promise<void> {
@@ -109,10 +71,11 @@ async function ensureOpenSession(context: ServerContext, administrator: Actor): 
 /** Adds the demo campus to an empty database, and a session that is open now to any database. */
 export async function seedDemoCampus(context: ServerContext): Promise<void> {
   const administrator = await ensureAccount(context, DEMO_ADMINISTRATOR, true);
+  const lecturer = await ensureAccount(context, DEMO_LECTURER);
   const students = await Promise.all(DEMO_STUDENTS.map((student) => ensureAccount(context, student)));
   const { items: areas } = await areaService.listAreas(context);
   if (areas.length === 0) {
-    await seedPastSessions(context, administrator, students);
+    await seedDemoTerm(context, { administrator, lecturer, students });
     await seedDemoPrayerSettings(context);
     for (const { userId } of students.slice(0, 1)) {
       await seedDemoDhikr(context, userId);

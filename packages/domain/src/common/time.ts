@@ -5,6 +5,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** ISO 8601 numbering: 1 is Monday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export interface Clock {
   getNowMs(): number;
 }

@@ -14,6 +14,8 @@ export interface MeetingFacts {
 
 export interface AttendanceSummary {
   counts: Record<AttendanceOutcome, number>;
+  /** The number of meetings that are neither held nor excused in advance. */
+  plannedCount: number;
   /** Rounded down to one decimal, so that it never appears to reach a minimum that it misses. Null with nothing to divide by. */
   percent: number | null;
   /** False when `percent` is below the minimum. */
@@ -49,6 +51,7 @@ export function summarizeAttendance(
   const allowedAbsenceCount = Math.floor(((heldCount + plannedCount) * (100 - minimumPercent)) / 100);
   return {
     counts,
+    plannedCount,
     percent: heldCount === 0 ? null : Math.floor((attendedCount * 1000) / heldCount) / 10,
     isEligible: attendedCount * 100 >= heldCount * minimumPercent,
     remainingAbsenceCount: Math.min(allowedAbsenceCount - counts.absent, plannedCount),

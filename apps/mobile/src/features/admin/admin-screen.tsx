@@ -1,35 +1,74 @@
-import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../ui/icon-tile';
+import { useUser, useUserScope } from '../../runtime/runtime-context';
 import { ListGroup } from '../../ui/list-group';
-import { ListRow } from '../../ui/list-row';
+import { LinkRow } from '../../ui/menu-row';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { TodaySummaryCard } from './today-summary-card';
 
-const MENU_ITEMS = [
-  { name: 'sessions', icon: CalendarClock },
-  { name: 'areas', icon: MapPin },
-  { name: 'users', icon: UsersRound },
-] as const;
+const MENU_ICONS = {
+  courses: BookOpen,
+  excuses: FileText,
+  links: UserRoundCheck,
+  hours: Clock,
+  terms: CalendarRange,
+  areas: MapPin,
+  roster: ClipboardList,
+  users: UsersRound,
+  prayer: MoonStar,
+  usage: ChartColumn,
+};
 
-export function AdminScreen(): ReactNode {
+function Menu({ names }: { names: (keyof typeof MENU_ICONS)[] }): ReactNode {
   const { t } = useTranslation('admin');
   return (
-    <Screen title={t('title')}>
-      <ListGroup>
-        {MENU_ITEMS.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            leading={<IconTile icon={icon} />}
-            title={t(`${name}.title`)}
-            subtitle={t(`${name}.subtitle`)}
-            onPress={() => router.navigate(`/admin/${name}`)}
-          />
-        ))}
-      </ListGroup>
+    <ListGroup>
+      {names.map((name) => (
+        <LinkRow
+          key={name}
+          icon={MENU_ICONS[name]}
+          title={t(`menu.${name}.title`)}
+          subtitle={t(`menu.${name}.subtitle`)}
+          href={`/admin/${name}`}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+/** The staff menu. A lecturer sees it as "Teaching", without the administrators' sections. */
+export function AdminScreen(): ReactNode {
+  const { t } = useTranslation('admin');
+  const { queryClient } = useUserScope();
+  const isAdmin = useUser()?.isAdmin;
+  return (
+    <Screen
+      title={t(isAdmin ? 'title' : 'lecturerTitle')}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <TodaySummaryCard />
+      <Menu names={['courses', 'excuses', 'links', 'hours']} />
+      {isAdmin && (
+        <>
+          <Section title={t('setup')}>
+            <Menu names={['terms', 'areas', 'roster']} />
+          </Section>
+          <Section title={t('college')}>
+            <Menu names={['users', 'prayer', 'usage']} />
+          </Section>
+        </>
+      )}
     </Screen>
   );
 }

@@ -11,8 +11,7 @@ import { NumberField } from '../../ui/form/number-field';
 import { SwitchField } from '../../ui/form/switch-field';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { NotFoundScreen } from '../../ui/not-found-screen';
-import { QueryScreen } from '../../ui/query-screen';
+import { QueryItemScreen } from '../../ui/query-screen';
 import { useAreas, useSaveArea } from './area-queries';
 
 const DEFAULT_RADIUS_M = 100;
@@ -75,14 +74,10 @@ export function NewAreaScreen(): ReactNode {
 }
 
 export function EditAreaScreen(): ReactNode {
-  const { t } = useTranslation('areas');
   const { areaId } = useLocalSearchParams<{ areaId: string }>();
   return (
-    <QueryScreen query={useAreas()} title={t('editArea')}>
-      {(areas) => {
-        const area = areas.find(({ id }) => id === areaId);
-        return area ? <AreaForm area={area} /> : <NotFoundScreen />;
-      }}
-    </QueryScreen>
+    <QueryItemScreen query={useAreas()} id={areaId}>
+      {(area) => <AreaForm area={area} />}
+    </QueryItemScreen>
   );
 }

@@ -1,11 +1,9 @@
 import { getCalendarDate, getTimeOfDay, type User } from '@campus/domain';
 import { router } from 'expo-router';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useUser, useUserScope } from '../../runtime/runtime-context';
-import { Button } from '../../ui/button';
 import { GroupedList } from '../../ui/grouped-list';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
@@ -16,12 +14,15 @@ import { Section } from '../../ui/section';
 import { ListSkeleton, Skeleton } from '../../ui/skeleton';
 import { StateMessage } from '../../ui/state-message';
 import { RADII } from '../../ui/tokens';
+import { StaffEntryButton } from '../admin/staff-entry-button';
 import { GuestPrompt } from '../auth/guest-prompt';
+import { VerificationPrompt } from '../credentials/verification-prompt';
 import { AreaDiagram } from './area-diagram';
 import { AttendanceStatusBadge } from './attendance-status-badge';
 import { CheckInPhoto } from './check-in-photo';
 import { useCheckInHistory } from './check-in-queries';
 import type { LocalCheckIn } from './check-in-repository';
+import { TermShortcuts } from './term-shortcuts';
 import { TodaySessions } from './today-sessions';
 import { useCampusTime, useUpcomingSessions } from './upcoming-session-queries';
 
@@ -72,17 +73,7 @@ function UserAttendanceScreen({ user }: { user: User }): ReactNode {
       isScrollable={!sessions.data}
       title={t('title')}
       subtitle={formatDate(today, 'long')}
-      actions={
-        user.isAdmin && (
-          <Button
-            label={t('admin')}
-            icon={ShieldCheck}
-            variant="secondary"
-            isCompact
-            onPress={() => router.navigate('/admin')}
-          />
-        )
-      }
+      actions={<StaffEntryButton user={user} />}
       banner={<OfflineBanner query={sessions} />}
     >
       <QueryContent query={sessions} skeleton={<AttendanceSkeleton />}>
@@ -91,7 +82,10 @@ function UserAttendanceScreen({ user }: { user: User }): ReactNode {
             query={{ ...history, refetch: refreshScreen }}
             header={
               <Column gap={20}>
-                <TodaySessions sessions={items} />
+                <TodaySessions sessions={items}>
+                  <VerificationPrompt user={user} />
+                  <TermShortcuts user={user} />
+                </TodaySessions>
                 <Section title={t('history')} />
               </Column>
             }

@@ -12,7 +12,7 @@ import {
   type LocalCheckIn,
 } from './check-in-repository';
 
-export const HISTORY_RESOURCE = 'checkInHistory';
+const HISTORY_RESOURCE = 'checkInHistory';
 
 export function useCheckIn(id: string): UseQueryResult<LocalCheckIn | null> {
   const { database } = useUserScope();

@@ -1,4 +1,6 @@
 import { checkInSchema, type CheckInSubmission } from '@campus/domain';
+import { sendAnalyticsEvent } from '../../api/analytics';
+import { isFinalRefusal } from '../../api/request-error';
 import type { OutboxHandler, SyncContext } from '../../sync/outbox';
 import { CHECK_IN_KIND, findCheckIn, storeServerCheckIns } from './check-in-repository';
 
@@ -42,6 +44,13 @@ export const CHECK_IN_UPLOAD_HANDLER: OutboxHandler = {
   kind: CHECK_IN_KIND,
   maxBatchSize: 1,
   async uploadRecords(context, ids, timeoutMs) {
-    for (const id of ids) await uploadCheckIn(context, id, timeoutMs);
+    try {
+      for (const id of ids) await uploadCheckIn(context, id, timeoutMs);
+      sendAnalyticsEvent(context.publicApi, { name: 'checkin_submitted' });
+    } catch (error) {
+      if (isFinalRefusal(error))
+        sendAnalyticsEvent(context.publicApi, { name: 'checkin_rejected', reason: error.code });
+      throw error;
+    }
   },
 };

@@ -1,7 +1,7 @@
 import type { AttendanceSession } from '@campus/domain';
 
 export function getSessionTitle(session: AttendanceSession): string {
-  return session.area.name;
+  return session.courseName ?? session.area.name;
 }
 
 export function formatWindow({
@@ -12,5 +12,5 @@ export function formatWindow({
 }
 
 export function getSessionSubtitle(session: AttendanceSession): string {
-  return formatWindow(session);
+  return session.courseId ? `${formatWindow(session)} · ${session.area.name}` : formatWindow(session);
 }

@@ -2,7 +2,7 @@ import { getWindowPhase, type AttendanceSession } from '@campus/domain';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Camera from 'lucide-react-native/icons/camera';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useLocalSetting } from '../../runtime/use-local-setting';
@@ -19,7 +19,12 @@ import { getSessionTitle } from './session-labels';
 import { SessionRow } from './session-row';
 import { useCampusTime } from './upcoming-session-queries';
 
-function NoSessionsCard({ nextSession }: { nextSession: AttendanceSession | undefined }): ReactNode {
+interface NoOpenSessionCardProps {
+  hasSessionsToday: boolean;
+  nextSession: AttendanceSession | undefined;
+}
+
+function NoOpenSessionCard({ hasSessionsToday, nextSession }: NoOpenSessionCardProps): ReactNode {
   const { t } = useTranslation('attendance');
   const { formatDate } = useFormatters();
   const message = nextSession
@@ -34,7 +39,7 @@ function NoSessionsCard({ nextSession }: { nextSession: AttendanceSession | unde
       <Row gap={16}>
         <IconTile icon={CalendarCheck} />
         <Column flex={1} gap={4}>
-          <Text variant="heading">{t('noSessions.title')}</Text>
+          <Text variant="heading">{t(hasSessionsToday ? 'noSessions.noneOpen' : 'noSessions.title')}</Text>
           <Text variant="secondary">{message}</Text>
         </Column>
       </Row>
@@ -42,19 +47,19 @@ function NoSessionsCard({ nextSession }: { nextSession: AttendanceSession | unde
   );
 }
 
-export function TodaySessions({ sessions }: { sessions: AttendanceSession[] }): ReactNode {
+/** `children` follow the open sessions, and precede the day's other sessions. */
+export function TodaySessions({
+  sessions,
+  children,
+}: PropsWithChildren<{ sessions: AttendanceSession[] }>): ReactNode {
   const { t } = useTranslation('attendance');
   const { nowMs, today } = useCampusTime();
   const [interruptedSessionId] = useLocalSetting(INTERRUPTED_SESSION_ID);
 
   const todaySessions = sessions.filter((session) => session.date === today);
-  if (todaySessions.length === 0)
-    return (
-      <NoSessionsCard
-        nextSession={sessions.find((session) => session.date > today && !session.isCancelled)}
-      />
-    );
-
+  const nextSession = sessions.find(
+    (session) => !session.isCancelled && getWindowPhase(session, nowMs) === 'upcoming',
+  );
   const openSessions = todaySessions.filter(
     (session) => !session.isCancelled && getWindowPhase(session, nowMs) === 'open',
   );
@@ -77,6 +82,10 @@ export function TodaySessions({ sessions }: { sessions: AttendanceSession[] }): 
       {openSessions.map((session) => (
         <OpenSessionCard key={session.id} session={session} nowMs={nowMs} />
       ))}
+      {openSessions.length === 0 && (
+        <NoOpenSessionCard hasSessionsToday={todaySessions.length > 0} nextSession={nextSession} />
+      )}
+      {children}
       {otherSessions.length > 0 && (
         <Section title={t(openSessions.length > 0 ? 'alsoToday' : 'today')}>
           <ListGroup>

@@ -2,7 +2,8 @@ import { authResultSchema, type SignInInput, type SignUpInput } from '@campus/do
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRuntime } from '../../runtime/runtime-context';
 
-function useAuthentication<Input>(path: string): UseMutationResult<void, Error, Input> {
+/** For a route that answers with tokens and the user. */
+export function useAuthentication<Input>(path: string): UseMutationResult<void, Error, Input> {
   const { publicApi, accounts } = useRuntime();
   return useMutation({
     async mutationFn(body) {

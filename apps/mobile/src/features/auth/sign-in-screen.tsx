@@ -18,7 +18,7 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation('auth');
   const revocation = useStore(useRuntime().accounts.store, (state) => state.revocation);
   const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useSchemaForm({
+  const { control, getValues, handleSubmit, setFocus } = useSchemaForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
     ruleMessages: { email: t('emailRule') },
@@ -44,6 +44,15 @@ export function SignInScreen(): ReactNode {
         autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={submitForm}
+      />
+      <Button
+        label={t('forgotPassword')}
+        variant="plain"
+        isCompact
+        onPress={() =>
+          router.navigate({ pathname: '/reset-password', params: { email: getValues('email') } })
+        }
+        style={{ alignSelf: 'flex-end', marginVertical: -12, paddingHorizontal: 0 }}
       />
       <AuthErrorNotice error={signIn.error} />
       <Button label={t('signIn')} isBusy={signIn.isPending} onPress={submitForm} />

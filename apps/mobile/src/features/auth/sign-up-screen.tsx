@@ -1,4 +1,6 @@
 import { signUpSchema, type SignUpInput } from '@campus/domain';
+import { router } from 'expo-router';
+import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/request-error';
@@ -72,6 +74,13 @@ export function SignUpScreen(): ReactNode {
         autoComplete="new-password"
         returnKeyType="go"
         onSubmitEditing={submitForm}
+      />
+      <Button
+        label={t('privacyLink')}
+        icon={Shield}
+        variant="plain"
+        isCompact
+        onPress={() => router.navigate('/privacy')}
       />
     </Screen>
   );

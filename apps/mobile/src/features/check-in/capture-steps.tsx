@@ -39,7 +39,7 @@ export function CaptureSteps({ session, flow, submission }: CaptureStepsProps): 
       );
     case 'locationRestricted':
       return (
-        <StepFrame session={session} stage="location">
+        <StepFrame session={session} stage="location" hasFailed>
           <LocationRestrictionMessage restriction={state.restriction} purpose={t('locationPurpose')} />
         </StepFrame>
       );
@@ -48,6 +48,7 @@ export function CaptureSteps({ session, flow, submission }: CaptureStepsProps): 
         <StepFrame
           session={session}
           stage="location"
+          hasFailed
           footer={<Button label={t('tryAgain')} onPress={() => void flow.locateUser()} />}
         >
           <LocationFailureMessage area={session.area} failure={state.failure} fix={state.fix} />

@@ -38,9 +38,15 @@ interface FlowOptions {
   device: Pick<DeviceServices, 'location' | 'camera' | 'clock'>;
   area: Circle;
   recordCameraState: (isOpen: boolean) => Promise<void>;
+  onLocationFailure?: (failure: LocationFailure) => void;
 }
 
-export function createCheckInFlow({ device, area, recordCameraState }: FlowOptions): CheckInFlow {
+export function createCheckInFlow({
+  device,
+  area,
+  recordCameraState,
+  onLocationFailure,
+}: FlowOptions): CheckInFlow {
   const { location, camera, clock } = device;
   const store = createStore<FlowState>(() => ({ step: 'requestingAccess' }));
   const setState = (state: FlowState): void => store.setState(state, true);
@@ -61,7 +67,9 @@ export function createCheckInFlow({ device, area, recordCameraState }: FlowOptio
     if (signal.aborted) return null;
     const result = fix && validateLocation(fix, area);
     if (result?.ok) return fix;
-    setState({ step: 'locationFailed', failure: result?.code ?? 'inaccurate_location', fix });
+    const failure = result?.code ?? 'inaccurate_location';
+    setState({ step: 'locationFailed', failure, fix });
+    onLocationFailure?.(failure);
     return null;
   }
 

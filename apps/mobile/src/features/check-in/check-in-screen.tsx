@@ -3,11 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useDevice } from '../../device/device-context';
-import { useUserScope } from '../../runtime/runtime-context';
+import { sendAnalyticsEvent } from '../../api/analytics';
+import { useRuntime, useUserScope } from '../../runtime/runtime-context';
 import { saveSetting } from '../../runtime/use-local-setting';
-import { NotFoundScreen } from '../../ui/not-found-screen';
-import { QueryScreen } from '../../ui/query-screen';
+import { QueryItemScreen, QueryScreen } from '../../ui/query-screen';
 import { isActiveCheckIn, useCheckInHistory, useSessionCheckIn } from '../attendance/check-in-queries';
 import type { LocalCheckIn } from '../attendance/check-in-repository';
 import { INTERRUPTED_SESSION_ID } from '../attendance/interrupted-check-in';
@@ -23,7 +22,7 @@ interface SessionCheckInProps {
 }
 
 function SessionCheckIn({ session, existingCheckIn }: SessionCheckInProps): ReactNode {
-  const device = useDevice();
+  const { device, publicApi } = useRuntime();
   const scope = useUserScope();
   const { nowMs, clockOffsetMs } = useCampusTime();
   const submission = useMutation({
@@ -33,6 +32,7 @@ function SessionCheckIn({ session, existingCheckIn }: SessionCheckInProps): Reac
     createCheckInFlow({
       device,
       area: session.area,
+      onLocationFailure: (reason) => sendAnalyticsEvent(publicApi, { name: 'checkin_rejected', reason }),
       recordCameraState: (isOpen) => saveSetting(scope, INTERRUPTED_SESSION_ID, isOpen ? session.id : null),
     }),
   );
@@ -60,18 +60,14 @@ export function CheckInScreen(): ReactNode {
   // Staff may have rejected the stored check-in since the history was last downloaded.
   useCheckInHistory();
   return (
-    <QueryScreen query={sessions}>
-      {({ items }) => {
-        const session = items.find(({ id }) => id === sessionId);
-        if (!session) return <NotFoundScreen />;
-        return (
-          <QueryScreen query={checkIn}>
-            {(existingCheckIn) => (
-              <SessionCheckIn key={session.id} session={session} existingCheckIn={existingCheckIn} />
-            )}
-          </QueryScreen>
-        );
-      }}
-    </QueryScreen>
+    <QueryItemScreen query={{ ...sessions, data: sessions.data?.items }} id={sessionId}>
+      {(session) => (
+        <QueryScreen query={checkIn}>
+          {(existingCheckIn) => (
+            <SessionCheckIn key={session.id} session={session} existingCheckIn={existingCheckIn} />
+          )}
+        </QueryScreen>
+      )}
+    </QueryItemScreen>
   );
 }

@@ -59,6 +59,7 @@ export function CameraFailureStep({
     <StepFrame
       session={session}
       stage="photo"
+      hasFailed={failure !== 'cancelled'}
       footer={failure !== 'denied' && <Button label={t('openCamera')} icon={Camera} onPress={onOpenCamera} />}
     >
       {failure === 'cancelled' && <InsideAreaMessage session={session} fix={fix} textKey="cameraCancelled" />}

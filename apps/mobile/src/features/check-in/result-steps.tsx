@@ -24,6 +24,8 @@ import { StepFrame } from './step-frame';
 
 const UNAVAILABLE_ICONS = { closed: TimerOff, upcoming: Clock, cancelled: Ban };
 
+const NO_EXCUSE_ERROR_CODES: (string | null)[] = ['already_checked_in', 'session_cancelled'];
+
 function DoneButton(): ReactNode {
   const { t } = useTranslation();
   return <Button label={t('done')} onPress={navigateBack} />;
@@ -83,7 +85,12 @@ export function UploadStep({
   const attemptedCheckIn = checkIn && checkIn.uploadAttemptCount !== 0 ? checkIn : null;
   useResultToast(attemptedCheckIn);
   return (
-    <StepFrame session={session} stage="upload" footer={<DoneButton />}>
+    <StepFrame
+      session={session}
+      stage="upload"
+      hasFailed={checkIn?.status === 'refused' && !NO_EXCUSE_ERROR_CODES.includes(checkIn.errorCode)}
+      footer={<DoneButton />}
+    >
       {attemptedCheckIn ? (
         <StatusMessage checkIn={attemptedCheckIn} />
       ) : (
@@ -135,7 +142,7 @@ export function UnavailableStep({
   const { t } = useTranslation('checkIn');
   const { formatDate } = useFormatters();
   return (
-    <StepFrame session={session} footer={<DoneButton />}>
+    <StepFrame session={session} hasFailed={reason === 'closed'} footer={<DoneButton />}>
       <StateMessage
         graphic={<IconEmblem icon={UNAVAILABLE_ICONS[reason]} tone="neutral" />}
         title={t(`${reason}.title`)}

@@ -2,12 +2,14 @@ import type { AttendanceSession } from '@campus/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { RADII } from '../../ui/tokens';
 import { getSessionSubtitle, getSessionTitle } from '../attendance/session-labels';
+import { openExcuseRequest } from '../excuses/excuse-navigation';
 
 const STAGES = ['location', 'photo', 'upload'] as const;
 type Stage = (typeof STAGES)[number];
@@ -39,14 +41,25 @@ function StageIndicator({ stage }: { stage: Stage }): ReactNode {
 interface StepFrameProps extends PropsWithChildren {
   session: AttendanceSession;
   stage?: Stage;
+  /** Offers an excuse, if the session belongs to a course. */
+  hasFailed?: boolean;
   footer?: ReactNode;
 }
 
-export function StepFrame({ session, stage, footer, children }: StepFrameProps): ReactNode {
+export function StepFrame({ session, stage, hasFailed, footer, children }: StepFrameProps): ReactNode {
+  const { t } = useTranslation('checkIn');
+  const { id: sessionId, date, courseName } = session;
   return (
     <Screen title={getSessionTitle(session)} subtitle={getSessionSubtitle(session)} footer={footer}>
       {stage && <StageIndicator stage={stage} />}
       {children}
+      {hasFailed && courseName !== null && (
+        <Button
+          label={t('requestExcuse')}
+          variant="plain"
+          onPress={() => openExcuseRequest({ sessionId, date, subject: courseName, kind: 'technical' })}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,6 +2,8 @@ import { SECOND_MS } from '@campus/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime, useUserScope } from '../../runtime/runtime-context';
+import { useErrorToast } from '../../ui/use-error-toast';
+import { hasActiveRun } from '../run-recording/active-run-repository';
 import { countUnsentData } from './unsent-data';
 
 const FINAL_UPLOAD_TIMEOUT_MS = 3 * SECOND_MS;
@@ -17,6 +19,8 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
     const losses = [
       checkInCount > 0 && t('signOut.checkIns', { count: checkInCount }),
       recordCount > 0 && t('signOut.records', { count: recordCount }),
+      ,
+      (await hasActiveRun(database)) && t('signOut.activeRun'),
     ].filter((loss) => loss !== false);
     if (losses.length === 0) return true;
     return device.dialogs.requestConfirmation({
@@ -36,5 +40,6 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
       ]);
       if (await confirmLosses()) await accounts.signOut();
     },
+    onError: useErrorToast(),
   });
 }

@@ -8,12 +8,14 @@ import { Button } from '../../ui/button';
 import { FormSheet } from '../../ui/form/form-containers';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
+import { MutationButton } from '../../ui/mutation-button';
 import { Notice } from '../../ui/notice';
 import { PrivatePhoto } from '../../ui/private-photo';
 import { Sheet } from '../../ui/sheet';
 import { RADII } from '../../ui/tokens';
 import { CheckInFacts } from '../attendance/check-in-facts';
-import { useRejectCheckIn } from './review-queries';
+import { DecisionLog } from './decision-log';
+import { useRejectCheckIn, useUndoRejection } from './review-queries';
 
 interface ReviewSheetProps {
   checkIn: StaffCheckIn;
@@ -55,13 +57,22 @@ export function ReviewSheet({ checkIn, onClose }: ReviewSheetProps): ReactNode {
   const { t } = useTranslation(['reviews', 'attendance']);
   const { formatDateTime } = useFormatters();
   const [isRejecting, setIsRejecting] = useState(false);
+  const undoing = useUndoRejection(checkIn.id);
   return (
     <Sheet
       title={checkIn.fullName}
       subtitle={checkIn.studentNumber}
       onClose={onClose}
       footer={
-        checkIn.status === 'accepted' && (
+        checkIn.status === 'rejected' ? (
+          <MutationButton
+            label={t('rejection.undo')}
+            variant="secondary"
+            mutation={undoing}
+            successMessage={t('rejection.undone')}
+            onSuccess={onClose}
+          />
+        ) : (
           <Button
             label={t('rejection.action')}
             icon={X}
@@ -95,6 +106,7 @@ export function ReviewSheet({ checkIn, onClose }: ReviewSheetProps): ReactNode {
         style={{ aspectRatio: 3 / 4, borderRadius: RADII.card }}
       />
       <CheckInFacts checkIn={checkIn} />
+      <DecisionLog decisions={checkIn.decisions} />
       {/* Nested, because iOS cannot present a modal while a sibling modal is open or closing. */}
       {isRejecting && (
         <RejectionSheet checkIn={checkIn} onClose={() => setIsRejecting(false)} onRejected={onClose} />

@@ -1,55 +1,68 @@
 import type { StaffSession } from '@campus/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../i18n/use-formatters';
-import { DeepCard } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { Column, Row } from '../../ui/layout';
 import { QueryScreen } from '../../ui/query-screen';
 import { Screen } from '../../ui/screen';
-import { Statistic } from '../../ui/statistic';
-import { Text } from '../../ui/text';
-import { formatWindow, getSessionTitle } from '../attendance/session-labels';
-import { SessionPhaseBadge } from '../sessions/session-phase-badge';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { getSessionTitle } from '../attendance/session-labels';
+import { useSessionAttendance } from '../outcomes/outcome-queries';
+import { PendingLinksNotice } from '../roster-links/pending-links-notice';
 import { useStaffSession } from '../sessions/staff-session-queries';
 import { CheckInGrid } from './check-in-grid';
+import { ClassList } from './class-list';
+import { SessionSummary } from './session-summary';
 
-function SessionSummary({ session }: { session: StaffSession }): ReactNode {
+const VIEWS = ['class', 'photos'] as const;
+
+function CourseSessionViews({ session, courseId }: { session: StaffSession; courseId: string }): ReactNode {
   const { t } = useTranslation('reviews');
-  const { formatDate, formatNumber } = useFormatters();
-  return (
-    <DeepCard hue="attendance">
-      <Row gap={12} isWrapping>
-        <Statistic label={t('checkedIn')} value={formatNumber(session.checkInCount)} variant="numberLarge" />
-        <Column gap={4} align="flex-end">
-          <SessionPhaseBadge session={session} />
-          <Text variant="bodyStrong">{formatWindow(session)}</Text>
-          <Text variant="secondary">{formatDate(session.date, 'weekday')}</Text>
-        </Column>
-      </Row>
-    </DeepCard>
+  const students = useSessionAttendance(session.id);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('class');
+  const header = (
+    <>
+      <SessionSummary session={session} studentCount={students.data?.length} />
+      <PendingLinksNotice courseId={courseId} />
+      <SegmentedControl
+        label={t('title')}
+        value={view}
+        onChange={setView}
+        options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+      />
+    </>
+  );
+  return view === 'class' ? (
+    <ClassList session={session} students={students} header={header} />
+  ) : (
+    <CheckInGrid sessionId={session.id} header={header} />
   );
 }
 
 function SessionReview({ session }: { session: StaffSession }): ReactNode {
   const { t } = useTranslation('sessions');
+  const { id, courseId, classGroup, area, isCancelled } = session;
   return (
     <Screen
       title={getSessionTitle(session)}
+      subtitle={courseId ? `${classGroup} · ${area.name}` : undefined}
       isScrollable={false}
       actions={
-        !session.isCancelled && (
+        !isCancelled && (
           <IconButton
             icon={Pencil}
             label={t('editSession')}
-            onPress={() => router.navigate(`/admin/sessions/${session.id}/edit`)}
+            onPress={() => router.navigate(`/admin/sessions/${id}/edit`)}
           />
         )
       }
     >
-      <CheckInGrid sessionId={session.id} header={<SessionSummary session={session} />} />
+      {courseId ? (
+        <CourseSessionViews session={session} courseId={courseId} />
+      ) : (
+        <CheckInGrid sessionId={id} header={<SessionSummary session={session} />} />
+      )}
     </Screen>
   );
 }

@@ -36,12 +36,16 @@ function CancelSessionButton({ sessionId }: { sessionId: string }): ReactNode {
 }
 
 function SessionForm({ session }: { session?: StaffSession }): ReactNode {
-  const { t } = useTranslation(['sessions', 'errors']);
+  const { t } = useTranslation(['sessions', 'attendance', 'errors']);
   const { nowMs, today } = useCampusTime();
-  const { date = today } = useLocalSearchParams<{ date?: string }>();
+  const {
+    date = today,
+    courseId,
+    courseName,
+  } = useLocalSearchParams<{ date?: string; courseId?: string; courseName?: string }>();
   const form = useSchemaForm({
     schema: sessionInputSchema,
-    defaultValues: session ?? { areaId: '', date, startTime: '', endTime: '' },
+    defaultValues: session ?? { courseId, areaId: '', date, startTime: '', endTime: '' },
     ruleMessages: { endTime: t('endTimeRule') },
   });
   const { control } = form;
@@ -50,6 +54,7 @@ function SessionForm({ session }: { session?: StaffSession }): ReactNode {
   return (
     <FormScreen
       title={t(session ? 'editSession' : 'newSession')}
+      subtitle={session?.courseName ?? courseName ?? t('attendance:timetable.openToAll')}
       form={form}
       mutation={useSaveSession(session?.id)}
       successMessage={t('saved')}

@@ -3,6 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUser } from '../../runtime/runtime-context';
 import { Button } from '../../ui/button';
 import { GroupedList } from '../../ui/grouped-list';
 import { Screen } from '../../ui/screen';
@@ -14,6 +15,7 @@ import { StaffSessionRow } from './staff-session-row';
 
 export function SessionListScreen(): ReactNode {
   const { t } = useTranslation('sessions');
+  const isAdmin = useUser()?.isAdmin;
   const { today } = useCampusTime();
   const { date = today } = useLocalSearchParams<{ date?: string }>();
   return (
@@ -21,11 +23,13 @@ export function SessionListScreen(): ReactNode {
       title={t('title')}
       isScrollable={false}
       footer={
-        <Button
-          label={t('newSession')}
-          icon={Plus}
-          onPress={() => router.navigate(`/admin/sessions/new?date=${date}`)}
-        />
+        isAdmin && (
+          <Button
+            label={t('newSession')}
+            icon={Plus}
+            onPress={() => router.navigate(`/admin/sessions/new?date=${date}`)}
+          />
+        )
       }
     >
       <GroupedList

@@ -1,6 +1,8 @@
 import { SECOND_MS, staffSessionSchema, type SessionInput, type StaffSession } from '@campus/domain';
 import type { UseInfiniteQueryResult, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useApiMutation, useApiQuery, usePagedApiQuery } from '../../api/use-api-query';
+import { createSaveRequest } from '../../api/save-request';
+import { useApiQuery, usePagedApiQuery } from '../../api/use-api-query';
+import { useStaffPrefix, useTermRecordMutation } from '../admin/staff-api';
 import { SESSIONS_RESOURCE } from '../attendance/upcoming-session-queries';
 
 export const LIVE_REFETCH_INTERVAL_MS = 10 * SECOND_MS;
@@ -8,8 +10,16 @@ export const LIVE_REFETCH_INTERVAL_MS = 10 * SECOND_MS;
 export function useStaffSessions(date: string): UseInfiniteQueryResult<StaffSession[]> {
   return usePagedApiQuery({
     resource: SESSIONS_RESOURCE,
-    path: '/admin/sessions',
+    path: `${useStaffPrefix()}/sessions`,
     query: { date },
+    schema: staffSessionSchema,
+  });
+}
+
+export function useCourseSessions(courseId: string): UseInfiniteQueryResult<StaffSession[]> {
+  return usePagedApiQuery({
+    resource: SESSIONS_RESOURCE,
+    path: `${useStaffPrefix()}/courses/${courseId}/sessions`,
     schema: staffSessionSchema,
   });
 }
@@ -17,7 +27,7 @@ export function useStaffSessions(date: string): UseInfiniteQueryResult<StaffSess
 export function useStaffSession(sessionId: string): UseQueryResult<StaffSession> {
   return useApiQuery({
     resource: SESSIONS_RESOURCE,
-    path: `/admin/sessions/${sessionId}`,
+    path: `${useStaffPrefix()}/sessions/${sessionId}`,
     schema: staffSessionSchema,
     refetchIntervalMs: LIVE_REFETCH_INTERVAL_MS,
   });
@@ -27,18 +37,13 @@ export function useStaffSession(sessionId: string): UseQueryResult<StaffSession>
 export function useSaveSession(
   sessionId: string | undefined,
 ): UseMutationResult<StaffSession, Error, SessionInput> {
-  const path = '/admin/sessions';
-  return useApiMutation([SESSIONS_RESOURCE], (api, body) =>
-    api.requestJson(
-      sessionId ? { method: 'PUT', path: `${path}/${sessionId}`, body } : { method: 'POST', path, body },
-      staffSessionSchema,
-    ),
+  const path = `${useStaffPrefix()}/sessions`;
+  return useTermRecordMutation((api, body) =>
+    api.requestJson(createSaveRequest(path, sessionId, body), staffSessionSchema),
   );
 }
 
 export function useCancelSession(sessionId: string): UseMutationResult<StaffSession, Error, void> {
-  const path = `/admin/sessions/${sessionId}/cancel`;
-  return useApiMutation([SESSIONS_RESOURCE], (api) =>
-    api.requestJson({ method: 'POST', path }, staffSessionSchema),
-  );
+  const path = `${useStaffPrefix()}/sessions/${sessionId}/cancel`;
+  return useTermRecordMutation((api) => api.requestJson({ method: 'POST', path }, staffSessionSchema));
 }

@@ -22,7 +22,9 @@ export function StaffSessionRow({
       badge={<SessionPhaseBadge session={session} />}
       onPress={() => router.navigate(`/admin/sessions/${session.id}`)}
     >
-      <Text variant="secondary">{t('checkInCount', { count: session.checkInCount })}</Text>
+      <Text variant="secondary">
+        {[session.classGroup, t('checkInCount', { count: session.checkInCount })].filter(Boolean).join(' · ')}
+      </Text>
     </ListRow>
   );
 }

@@ -18,7 +18,7 @@ interface FormProps<Values extends FieldValues, Output, Result> extends PropsWit
   /** Defaults to "Save". */
   submitLabel?: string;
   submitVariant?: ButtonProps['variant'];
-  successMessage: string;
+  successMessage?: string;
   onSaved?: (result: Result) => void;
 }
 
@@ -34,7 +34,7 @@ function SubmitControls<Values extends FieldValues, Output, Result>({
   const submitForm = form.handleSubmit((output) =>
     mutation.mutate(output, {
       onSuccess(result) {
-        showToast('success', successMessage);
+        if (successMessage) showToast('success', successMessage);
         onSaved?.(result);
       },
     }),
@@ -55,10 +55,11 @@ function SubmitControls<Values extends FieldValues, Output, Result>({
 /** A screen that submits a form, shows a failed save, guards unsaved changes, and by default goes back once saved. */
 export function FormScreen<Values extends FieldValues, Output, Result>({
   onSaved = navigateBack,
+  isGuarded = true,
   ...props
-}: FormProps<Values, Output, Result>): ReactNode {
+}: FormProps<Values, Output, Result> & { isGuarded?: boolean }): ReactNode {
   const { isDirty } = useFormState({ control: props.form.control });
-  const disableGuard = useDiscardGuard(isDirty);
+  const disableGuard = useDiscardGuard(isDirty && isGuarded);
 
   function handleSaved(result: Result): void {
     disableGuard();

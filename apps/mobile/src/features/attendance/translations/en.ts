@@ -1,6 +1,5 @@
 export const en = {
   title: 'Attendance',
-  admin: 'Admin',
   checkIn: 'Check in',
   checkInAgain: 'Check in again',
   openNow: 'Open now',
@@ -20,7 +19,19 @@ export const en = {
     refused: 'Not accepted',
     cancelled: 'Cancelled',
   },
+  shortcuts: { timetable: 'Timetable', courses: 'Courses', excuses: 'Excuses' },
+  pendingLink: {
+    title: 'Confirmation pending',
+    message:
+      'Your courses appear once staff confirm that {{studentNumber}} is your number. Your lecturer can do that in class.',
+  },
+  timetable: {
+    openToAll: 'Open to everyone',
+    emptyTitle: 'A free week',
+    emptyMessage: 'You have no sessions in the next 7 days.',
+  },
   noSessions: {
+    noneOpen: 'No session is open now',
     title: 'No sessions today',
     message: 'A session appears here on the day it is held.',
     next: 'Next: {{title}}, {{date}} at {{time}}',

@@ -2,7 +2,6 @@ import type { en } from './en';
 
 export const id: typeof en = {
   title: 'Presensi',
-  admin: 'Admin',
   checkIn: 'Presensi sekarang',
   checkInAgain: 'Ulangi presensi',
   openNow: 'Sedang dibuka',
@@ -22,7 +21,19 @@ export const id: typeof en = {
     refused: 'Tidak diterima',
     cancelled: 'Dibatalkan',
   },
+  shortcuts: { timetable: 'Jadwal', courses: 'Kuliah', excuses: 'Izin' },
+  pendingLink: {
+    title: 'Menunggu konfirmasi',
+    message:
+      'Mata kuliahmu muncul setelah staf memastikan {{studentNumber}} adalah NIM-mu. Dosen bisa melakukannya di kelas.',
+  },
+  timetable: {
+    openToAll: 'Terbuka untuk semua',
+    emptyTitle: 'Pekan ini kosong',
+    emptyMessage: 'Tidak ada sesi dalam 7 hari ke depan.',
+  },
   noSessions: {
+    noneOpen: 'Tidak ada sesi yang dibuka',
     title: 'Tidak ada sesi hari ini',
     message: 'Sesi muncul di sini pada hari pelaksanaannya.',
     next: 'Berikutnya: {{title}}, {{date}} pukul {{time}}',

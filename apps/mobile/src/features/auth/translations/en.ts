@@ -3,6 +3,8 @@ export const en = {
   signIn: 'Sign in',
   signUp: 'Create account',
   goToSignUp: 'New here? Create an account',
+  forgotPassword: 'Forgot password?',
+  privacyLink: 'How your data is used',
   email: 'E-mail',
   emailRule: 'Enter an e-mail address such as name@college.ac.id',
   password: 'Password',

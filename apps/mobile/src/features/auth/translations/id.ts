@@ -5,6 +5,8 @@ export const id: typeof en = {
   signIn: 'Masuk',
   signUp: 'Buat akun',
   goToSignUp: 'Baru di sini? Buat akun',
+  forgotPassword: 'Lupa kata sandi?',
+  privacyLink: 'Cara datamu digunakan',
   email: 'Email',
   emailRule: 'Isi alamat email, misalnya nama@kampus.ac.id',
   password: 'Kata sandi',

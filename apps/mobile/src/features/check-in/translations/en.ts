@@ -1,6 +1,7 @@
 export const en = {
   steps: { location: 'Location', photo: 'Photo', upload: 'Upload' },
   stepProgress: 'Step {{step}} of 3',
+  requestExcuse: 'Can’t check in? Request an excuse',
   tryAgain: 'Try again',
   openCamera: 'Open camera',
   fromCentre: 'from the centre · accuracy ±{{accuracy}}',

@@ -3,6 +3,7 @@ import type { en } from './en';
 export const id: typeof en = {
   steps: { location: 'Lokasi', photo: 'Foto', upload: 'Unggah' },
   stepProgress: 'Langkah {{step}} dari 3',
+  requestExcuse: 'Tidak bisa presensi? Ajukan izin',
   tryAgain: 'Coba lagi',
   openCamera: 'Buka kamera',
   fromCentre: 'dari pusat · akurasi ±{{accuracy}}',

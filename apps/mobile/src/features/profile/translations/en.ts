@@ -1,5 +1,15 @@
 export const en = {
   title: 'Profile',
+  edit: 'Edit profile',
+  saved: 'Profile saved',
+  programme: 'Study programme',
+  choosePhoto: 'Choose a photo',
+  language: 'Language',
+  theme: 'Theme',
+  followPhone: 'Same as the phone',
+  light: 'Light',
+  dark: 'Dark',
+  reminders: 'Reminders',
   signOut: {
     action: 'Sign out',
     title: 'Sign out and lose unsent records?',

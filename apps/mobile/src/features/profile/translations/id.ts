@@ -2,6 +2,16 @@ import type { en } from './en';
 
 export const id: typeof en = {
   title: 'Profil',
+  edit: 'Ubah profil',
+  saved: 'Profil disimpan',
+  programme: 'Program studi',
+  choosePhoto: 'Pilih foto',
+  language: 'Bahasa',
+  theme: 'Tema',
+  followPhone: 'Ikuti ponsel',
+  light: 'Terang',
+  dark: 'Gelap',
+  reminders: 'Pengingat',
   signOut: {
     action: 'Keluar',
     title: 'Keluar dan hapus data yang belum terkirim?',

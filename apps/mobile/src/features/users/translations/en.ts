@@ -2,9 +2,15 @@ export const en = {
   title: 'Users',
   search: 'Name, number or e-mail',
   administrator: 'Admin',
-  email: 'E-mail',
-  studentNumber: 'Student number',
-  programme: 'Study programme',
+  lecturer: 'Lecturer',
+  unverified: 'E-mail not verified',
+  duplicateNumber: 'Duplicate number',
+  duplicateExplanation: 'Another account has this student number. Search for it to compare them.',
+  correction: {
+    action: 'Correct student number',
+    done: 'Student number changed',
+    linkedHint: 'A different number unlinks this account from its roster entry.',
+  },
   empty: { title: 'Nobody found', message: 'Check the spelling, or ask them to create an account first.' },
   grant: {
     action: 'Make administrator',

@@ -4,9 +4,15 @@ export const id: typeof en = {
   title: 'Pengguna',
   search: 'Nama, NIM, atau email',
   administrator: 'Admin',
-  email: 'Email',
-  studentNumber: 'NIM',
-  programme: 'Program studi',
+  lecturer: 'Dosen',
+  unverified: 'Email belum diverifikasi',
+  duplicateNumber: 'NIM ganda',
+  duplicateExplanation: 'Akun lain memakai NIM ini. Cari NIM-nya untuk membandingkan.',
+  correction: {
+    action: 'Koreksi NIM',
+    done: 'NIM diubah',
+    linkedHint: 'NIM yang berbeda melepas tautan akun ini dari daftar mahasiswa.',
+  },
   empty: { title: 'Tidak ditemukan', message: 'Periksa ejaannya, atau minta mereka membuat akun dulu.' },
   grant: {
     action: 'Jadikan admin',

@@ -1,0 +1,1 @@
+export { StaffExcusesScreen as default } from '../../../../features/excuses/staff-excuses-screen';

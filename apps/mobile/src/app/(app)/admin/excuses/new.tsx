@@ -1,0 +1,1 @@
+export { RecordExcuseScreen as default } from '../../../../features/excuses/excuse-form-screens';

@@ -1,0 +1,1 @@
+export { HoursChangeScreen as default } from '../../../features/schedules/hours-change-screen';

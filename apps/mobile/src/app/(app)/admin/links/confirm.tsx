@@ -1,0 +1,1 @@
+export { ConfirmLinksScreen as default } from '../../../../features/roster-links/confirm-links-screen';

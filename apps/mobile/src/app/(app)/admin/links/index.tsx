@@ -1,0 +1,1 @@
+export { LinkClassesScreen as default } from '../../../../features/roster-links/link-classes-screen';

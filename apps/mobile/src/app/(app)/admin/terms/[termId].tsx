@@ -1,0 +1,1 @@
+export { EditTermScreen as default } from '../../../../features/terms/term-form-screen';

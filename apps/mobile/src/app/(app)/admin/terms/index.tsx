@@ -1,0 +1,1 @@
+export { TermListScreen as default } from '../../../../features/terms/term-list-screen';

@@ -1,0 +1,1 @@
+export { NewTermScreen as default } from '../../../../features/terms/term-form-screen';

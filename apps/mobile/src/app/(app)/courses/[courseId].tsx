@@ -1,0 +1,1 @@
+export { OwnCourseScreen as default } from '../../../features/outcomes/own-course-screen';

@@ -1,0 +1,1 @@
+export { OwnCoursesScreen as default } from '../../../features/outcomes/own-courses-screen';

@@ -1,0 +1,1 @@
+export { OwnExcusesScreen as default } from '../../../features/excuses/own-excuses-screen';

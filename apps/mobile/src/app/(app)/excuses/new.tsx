@@ -1,0 +1,1 @@
+export { RequestExcuseScreen as default } from '../../../features/excuses/excuse-form-screens';

@@ -1,0 +1,1 @@
+export { ChangePasswordScreen as default } from '../../../features/credentials/change-password-screen';

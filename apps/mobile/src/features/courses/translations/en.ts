@@ -1,0 +1,62 @@
+export const en = {
+  title: 'Courses',
+  search: 'Name, code or class',
+  import: 'Import a timetable',
+  newCourse: 'New course',
+  editCourse: 'Edit course',
+  saved: 'Course saved',
+  empty: {
+    title: 'No courses found',
+    message: 'Importing the timetable creates the courses with all their sessions.',
+  },
+  noTerms: {
+    title: 'A term comes first',
+    message: 'A course belongs to a term, which sets its dates.',
+    action: 'Add a term',
+  },
+  term: 'Term',
+  name: 'Name',
+  code: 'Code',
+  classGroup: 'Class',
+  lateAfter: 'Late after',
+  lateAfterHint: 'Optional. A late check-in still counts as attended.',
+  minutesUnit: 'min',
+  views: { students: 'Students', sessions: 'Sessions', setup: 'Setup' },
+  deletion: {
+    action: 'Delete course',
+    title: 'Delete {{name}}?',
+    message: 'Its schedule and planned sessions are deleted too.',
+    done: 'Course deleted',
+  },
+  students: {
+    belowMinimum: 'Below {{percent}}% · {{count}}',
+    onTrack: 'On track · {{count}}',
+    removedFrom: 'Removed from {{date}}',
+    empty: {
+      title: 'Nobody is enrolled',
+      message: 'Students of the class {{classGroup}} are enrolled once they are on the roster.',
+    },
+  },
+  enrollment: {
+    add: 'Add a student',
+    remove: 'Remove from course',
+    fromDate: 'From',
+    hint: 'Meetings before this date stay as they are.',
+    saved: 'Enrolment saved',
+  },
+  sessions: {
+    makeUp: 'Make-up',
+    empty: {
+      title: 'No sessions yet',
+      message: 'A weekly schedule under Setup creates them for the whole term.',
+    },
+  },
+  lecturers: {
+    title: 'Lecturers',
+    add: 'Add a lecturer',
+    none: 'Until it has a lecturer, only administrators manage this course.',
+    added: 'Lecturer added',
+    remove: 'Remove {{name}}',
+    removalMessage: 'They lose access to this course’s sessions and report.',
+  },
+};

@@ -1,0 +1,30 @@
+export const en = {
+  title: 'Weekly schedule',
+  none: 'Without a schedule, the course has only the sessions that you add yourself.',
+  newSchedule: 'Add a weekly time',
+  editSchedule: 'Edit weekly time',
+  weekday: 'Day',
+  saved: 'Schedule saved',
+  deletion: {
+    action: 'Delete weekly time',
+    title: 'Delete this weekly time?',
+    message: 'Its future sessions are deleted. Those that have started stay.',
+    done: 'Schedule deleted',
+  },
+  hours: {
+    title: 'Change hours',
+    allCourses: 'All courses that you manage',
+    intro: 'Moves every future session with the chosen hours within these dates, as for Ramadan.',
+    startDate: 'From',
+    endDate: 'Until',
+    currentSlot: 'Current hours',
+    startTime: 'New start',
+    endTime: 'New end',
+    done_one: '{{count}} session changed',
+    done_other: '{{count, number}} sessions changed',
+    empty: {
+      title: 'No future sessions',
+      message: 'Hours can be changed once a course has a weekly schedule.',
+    },
+  },
+};

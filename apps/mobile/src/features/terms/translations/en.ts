@@ -1,0 +1,26 @@
+export const en = {
+  title: 'Terms',
+  newTerm: 'New term',
+  editTerm: 'Edit term',
+  saved: 'Term saved',
+  empty: {
+    title: 'No terms yet',
+    message: 'A term sets the dates on which weekly schedules create sessions.',
+  },
+  name: 'Name',
+  startDate: 'First day',
+  endDate: 'Last day',
+  endDateRule: 'Choose a later day, within a year',
+  minimum: 'Minimum attendance',
+  minimumSummary: 'Minimum attendance {{percent}}%',
+  holidays: 'Holidays',
+  holidaysHint: 'Weekly schedules skip these days. Sessions that have started stay as they are.',
+  addHoliday: 'Add a holiday',
+  removeHoliday: 'Remove {{date}}',
+  deletion: {
+    action: 'Delete term',
+    title: 'Delete {{name}}?',
+    message: 'Its courses, schedules and planned sessions are deleted too.',
+    done: 'Term deleted',
+  },
+};
