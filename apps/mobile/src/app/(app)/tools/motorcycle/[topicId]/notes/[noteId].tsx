@@ -1,0 +1,1 @@
+export { EditServiceNoteScreen as default } from '../../../../../../features/motorcycle/service-note-form-screen';

@@ -1,0 +1,1 @@
+export { NewServiceNoteScreen as default } from '../../../../../../features/motorcycle/service-note-form-screen';

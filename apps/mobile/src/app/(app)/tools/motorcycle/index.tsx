@@ -1,0 +1,1 @@
+export { MotorcycleScreen as default } from '../../../../features/motorcycle/motorcycle-screen';

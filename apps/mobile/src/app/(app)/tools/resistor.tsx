@@ -1,0 +1,1 @@
+export { ResistorScreen as default } from '../../../features/resistor/resistor-screen';

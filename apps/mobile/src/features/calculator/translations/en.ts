@@ -1,0 +1,40 @@
+export const en = {
+  title: 'Calculator',
+  expression: 'Expression: {{text}}',
+  result: 'Result: {{text}}',
+  error: 'Error',
+  errors: {
+    division_by_zero: 'You can’t divide by zero',
+    out_of_range: 'The result is too large or too small',
+    invalid_syntax: 'The calculation is incomplete',
+    too_long: 'That’s the longest it can be. Press = first.',
+    too_many_digits: 'A number can have up to {{limit}} digits',
+  },
+  keys: {
+    clear: 'Clear',
+    backspace: 'Backspace',
+    openParenthesis: 'Open bracket',
+    closeParenthesis: 'Close bracket',
+    percent: 'Percent',
+    divide: 'Divide',
+    multiply: 'Multiply',
+    subtract: 'Minus',
+    add: 'Plus',
+    negate: 'Change sign',
+    decimalSeparator: 'Decimal point',
+    equals: 'Equals',
+  },
+  history: {
+    title: 'History',
+    hint: 'Tap a result to use it',
+    clear: 'Clear history',
+    confirmation: {
+      title: 'Clear the history?',
+      message: 'All saved calculations are removed from this phone.',
+    },
+    empty: {
+      title: 'No calculations yet',
+      message: 'Each time you press =, the result is kept here to use again.',
+    },
+  },
+};

@@ -1,0 +1,47 @@
+export const en = {
+  title: 'Resistor',
+  bandCount: 'Number of bands',
+  bandCountOption: '{{bandCount}} bands',
+  range: 'Min {{minimum}} · Max {{maximum}}',
+  blackFirstBand: {
+    title: 'The first band cannot be black',
+    message: 'Read the resistor from its other end.',
+  },
+  roles: {
+    firstDigit: 'First digit',
+    secondDigit: 'Second digit',
+    thirdDigit: 'Third digit',
+    multiplier: 'Multiplier',
+    tolerance: 'Tolerance',
+    temperatureCoefficient: 'Temperature coefficient',
+  },
+  colors: {
+    black: 'Black',
+    brown: 'Brown',
+    red: 'Red',
+    orange: 'Orange',
+    yellow: 'Yellow',
+    green: 'Green',
+    blue: 'Blue',
+    violet: 'Violet',
+    grey: 'Grey',
+    white: 'White',
+    gold: 'Gold',
+    silver: 'Silver',
+    none: 'No band',
+  },
+  value: {
+    open: 'Type a value',
+    close: 'Pick colours',
+    label: 'Resistance',
+    hint: 'For example 4700, 4.7k or 4k7',
+    inexact: '{{bandCount}} bands can’t show this value. The nearest is {{nearest}}, drawn below.',
+    switchBandCount: 'Show it exactly with {{bandCount}} bands',
+    errors: {
+      invalid_format: 'Write it like 4700, 4.7k or 4k7',
+      ambiguous_separator:
+        'The point could mark thousands or decimals. Write it like 4700 or 4k7, or 4R7 for 4.7 Ω.',
+      ambiguous_prefix: 'A small m could be milli or mega. Write M for mega, or the value in ohms.',
+    },
+  },
+};

@@ -1,0 +1,8 @@
+export const en = {
+  subtitle: 'They all work offline',
+  descriptions: {
+    resistor: 'Read the colour bands, or find them for a value',
+    calculator: 'Everyday sums, with percentages and history',
+    motorcycle: 'How to look after it, and when each service is due',
+  },
+};
