@@ -46,6 +46,22 @@ test('dhikr: tasbih and targets', async ({ campus, phone, captureScreen }) => {
   await captureScreen('tasbih-second-round', t('tasbih:round', { value: 2 }));
 });
 
+test('dhikr: a reached target and a failed write', async ({ campus, phone, captureScreen }) => {
+  const { t } = phone;
+  await phone.launchApp(await createDemoStudent(campus), '/worship/tasbih/istighfar');
+  await phone.getText(t('tasbih:dhikrTotal')).waitFor();
+
+  await tapTasbih(phone, 60);
+  await captureScreen('tasbih-target-reached', t('tasbih:dhikrTargetReached'));
+  await phone.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('storage is full', 'QuotaExceededError');
+    };
+  });
+  await tapTasbih(phone, 1);
+  await captureScreen('tasbih-save-failed', t('tasbih:saveFailed'));
+});
+
 test('dhikr: collections', async ({ campus, phone, captureScreen }) => {
   const { t } = phone;
   await phone.launchApp(await createDemoStudent(campus), '/worship/collections/ramadan');

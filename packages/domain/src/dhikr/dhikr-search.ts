@@ -1,7 +1,7 @@
 import type { Dhikr } from './bundled-dhikr.ts';
 
-// Latin accents, then Arabic tatweel, vowel marks and the hamza that NFD separates from its letter.
-const DIACRITIC_PATTERN = /[\u0300-\u036F]|\u0640|[\u064B-\u065F\u0670]/g;
+// Latin accents, then Arabic tatweel, vowel and pause marks, and the hamza that NFD separates from its letter.
+const DIACRITIC_PATTERN = /[\u0300-\u036F]|\u0640|[\u064B-\u065F\u0670\u06D6-\u06DC]/g;
 const SEPARATOR_PATTERN = /[\s.,،'‘’`ʿʾ-]/g;
 const REPEATED_LETTER_PATTERN = /([a-z])\1+/g;
 

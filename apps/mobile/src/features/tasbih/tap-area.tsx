@@ -9,7 +9,7 @@ import { DEEP_COLORS, DURATIONS_MS, GUTTER, TOUCH_TARGET } from '../../ui/tokens
 import { DhikrText } from '../dhikr/dhikr-text';
 import { CountDial } from './count-dial';
 
-const MIN_DIAL_SIZE = 156;
+const MIN_DIAL_SIZE = 136;
 const MAX_DIAL_SIZE = 320;
 const CONTROL_MARGIN = 8;
 const FADE_HEIGHT = 20;

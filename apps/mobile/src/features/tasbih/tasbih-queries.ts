@@ -1,7 +1,9 @@
 import { getLocalDate, MINUTE_MS, type Dhikr, type DhikrTargets, type TasbihState } from '@campus/domain';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useStore } from 'zustand';
+import { useIsFocused } from 'expo-router';
+import { useSyncExternalStore } from 'react';
 import { useDevice } from '../../device/device-context';
+import type { Unsubscribe } from '../../device/system-services';
 import { useNowMs } from '../../device/use-now';
 import { useUserScope } from '../../runtime/runtime-context';
 import type { QueryState } from '../../ui/query-content';
@@ -32,8 +34,12 @@ export function useTasbihStore(): UseQueryResult<TasbihStore> {
   });
 }
 
+const skipSubscription = (): Unsubscribe => () => undefined;
+
+/** Only the focused screen subscribes, so that a tap does not render the screens beneath the tasbih. */
 export function useTasbihState(store: TasbihStore): TasbihState {
-  return useStore(store.state, (state) => state.today);
+  const subscribe = useIsFocused() ? store.state.subscribe : skipSubscription;
+  return useSyncExternalStore(subscribe, () => store.state.getState().today);
 }
 
 export interface TasbihData {
