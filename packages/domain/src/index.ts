@@ -5,6 +5,7 @@ export * from './attendance/index.ts';
 export * from './calculator/index.ts';
 export * from './common/index.ts';
 export * from './dhikr/index.ts';
+export * from './imports/index.ts';
 export * from './motorcycle/index.ts';
 export * from './prayer/index.ts';
 export * from './ramadan/index.ts';

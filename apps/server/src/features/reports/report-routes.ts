@@ -1,4 +1,17 @@
-import type { HttpServer } from '../../http/schema-validation.ts';
+import { spreadsheetOptionsSchema } from '@campus/domain';
+import { idParamsSchema, type HttpServer } from '../../http/schema-validation.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { exportCourseReport } from './report-service.ts';
+import { sendSpreadsheet } from './send-spreadsheet.ts';
 
-export function registerReportRoutes(_server: HttpServer, _context: ServerContext): void {}
+export function registerReportRoutes(server: HttpServer, context: ServerContext): void {
+  server.get(
+    '/courses/:id/report',
+    { schema: { params: idParamsSchema, querystring: spreadsheetOptionsSchema } },
+    async (request, reply) =>
+      sendSpreadsheet(
+        reply,
+        await exportCourseReport(context, request.actor, request.params.id, request.query),
+      ),
+  );
+}

@@ -1,0 +1,3 @@
+export * from './import-columns.ts';
+export * from './import-schemas.ts';
+export * from './spreadsheet-formats.ts';
