@@ -1,2 +1,2 @@
-export const en = {};
-export const id = {};
+export { en } from './en';
+export { id } from './id';

@@ -1,0 +1,1 @@
+export { TimetableImportScreen as default } from '../../../../features/imports/timetable-import-screen';
