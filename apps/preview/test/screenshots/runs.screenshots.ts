@@ -59,6 +59,7 @@ test('runs: recording', async ({ campus, page, phone, captureScreen }) => {
   await phone.setTime('2027-01-11T08:16:00+07:00');
   await captureScreen('run-signal-lost', t('runRecording:gps.lost'));
   await phone.pressButton(t('back'));
+  await phone.openTab(t('tabs.run'));
   await captureScreen('run-tab-recording', t('runs:noRuns.title'));
   await phone.openTab(t('tabs.profile'));
   await captureScreen('run-banner', t('runRecording:status.recording'));

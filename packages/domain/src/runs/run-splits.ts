@@ -6,7 +6,7 @@ import { KILOMETER_M, MIN_PACE_DISTANCE_M, type RunTotals } from './run-time.ts'
 const ZERO_TOTALS: RunTotals = { distanceM: 0, movingSeconds: 0 };
 
 /** The cumulative totals after each step of a route. The gaps between segments add nothing. */
-export type RunTimeline = RunTotals[];
+type RunTimeline = RunTotals[];
 
 export function createRunTimeline(segments: RunSegment[]): RunTimeline {
   const timeline: RunTimeline = [];

@@ -1,11 +1,12 @@
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
 import type { RouteMapProps } from '../../device/run-services';
 import { Column } from '../../ui/layout';
+import { IconEmblem } from '../../ui/state-message';
 import { useTheme } from '../../ui/theme';
 import { RouteDrawing } from './route-drawing';
-import { RouteIllustration } from './route-illustration';
 
 /** Shows the route on the phone's map, or on a blank background when the build has no map. */
 export function RouteMap(props: RouteMapProps): ReactNode {
@@ -23,7 +24,7 @@ export function RouteMap(props: RouteMapProps): ReactNode {
       justify="center"
       style={{ backgroundColor: colors.surfaceMuted }}
     >
-      {hasCoordinates ? <MapComponent {...props} /> : <RouteIllustration />}
+      {hasCoordinates ? <MapComponent {...props} /> : <IconEmblem icon={SatelliteDish} />}
     </Column>
   );
 }
