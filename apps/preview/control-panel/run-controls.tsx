@@ -6,7 +6,7 @@ export function RunControls({ conditions, onChange }: ControlGroupProps): ReactN
     <fieldset>
       <legend>Run (replays a 1.00 km loop)</legend>
       <NumberControl
-        label="Speed (×, 0 = no signal)"
+        label="Speed (×)"
         value={conditions.replaySpeed}
         onChange={(replaySpeed) => onChange({ replaySpeed: Math.max(Math.ceil(replaySpeed), 0) })}
       />
