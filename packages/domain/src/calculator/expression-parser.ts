@@ -1,6 +1,6 @@
 import { Fraction } from 'fraction.js';
 import { EvaluationError, limitValueSize, type CalculatorError } from './calculator-value.ts';
-import { isExpressionTooLong, tokenizeExpression, type Token } from './expression-tokens.ts';
+import { MAX_EXPRESSION_LENGTH, tokenizeExpression, type Token } from './expression-tokens.ts';
 
 // A recursive descent parser. Each parse function removes the tokens of one rule from the start of `queue`.
 //
@@ -84,6 +84,6 @@ export function evaluateTokens(tokens: Token[]): Evaluation {
 
 /** Evaluates text such as "2+3*4" with exact arithmetic. Parentheses that are still open close at the end. */
 export function evaluateExpression(expression: string): Evaluation {
-  const tokens = tokenizeExpression(expression);
-  return isExpressionTooLong(tokens) ? { ok: false, error: 'too_long' } : evaluateTokens(tokens);
+  if (expression.length > MAX_EXPRESSION_LENGTH) return { ok: false, error: 'too_long' };
+  return evaluateTokens(tokenizeExpression(expression));
 }

@@ -1,7 +1,7 @@
 import { Fraction } from 'fraction.js';
 import { DISPLAY_DIGIT_COUNT, formatCalculatorValue } from './calculator-value.ts';
 
-const MAX_EXPRESSION_LENGTH = 200;
+export const MAX_EXPRESSION_LENGTH = 200;
 
 /**
  * `text` is a decimal number as typed for a `literal`, an exact fraction such as "-100/3" for the `result` of an
