@@ -3,6 +3,6 @@ export const en = {
   descriptions: {
     resistor: 'Read the colour bands, or find them for a value',
     calculator: 'Everyday sums, with percentages and history',
-    motorcycle: 'How to look after it, and when each service is due',
+    motorcycle: 'Care steps and what is due',
   },
 };
