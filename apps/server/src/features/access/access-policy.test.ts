@@ -15,6 +15,7 @@ import { startTestCampus } from '../../../test/test-campus.ts';
 
 const PUBLIC_ROUTES = [
   'GET /health',
+  'GET /openapi.json',
   'GET /privacy',
   'POST /analytics/events',
   'POST /auth/refresh',

@@ -21,15 +21,22 @@ export function registerExcuseRoutes(server: HttpServer, context: ServerContext)
     excuseService.listOwnExcuses(context, request.actor.userId, request.query.cursor),
   );
 
-  server.post('/excuses', async (request, reply) => {
-    const form = await readMultipartForm(request);
-    const excuse = parseJsonInput(excuseRequestSchema, form.fields.get('excuse'), 'excuse');
-    await excuseService.requestExcuse(context, request.actor.userId, excuse, form.files.get('image'));
-    return reply.code(204).send();
-  });
+  server.post(
+    '/excuses',
+    { schema: { multipart: { fields: { excuse: excuseRequestSchema }, files: { image: 'image/jpeg' } } } },
+    async (request, reply) => {
+      const form = await readMultipartForm(request);
+      const excuse = parseJsonInput(excuseRequestSchema, form.fields.get('excuse'), 'excuse');
+      await excuseService.requestExcuse(context, request.actor.userId, excuse, form.files.get('image'));
+      return reply.code(204).send();
+    },
+  );
 
-  server.get('/excuses/:id/image', { schema: { params: idParamsSchema } }, async (request, reply) =>
-    sendJpeg(reply, await excuseService.getExcuseImage(context, request.actor, request.params.id)),
+  server.get(
+    '/excuses/:id/image',
+    { schema: { params: idParamsSchema, produces: ['image/jpeg'] } },
+    async (request, reply) =>
+      sendJpeg(reply, await excuseService.getExcuseImage(context, request.actor, request.params.id)),
   );
 }
 

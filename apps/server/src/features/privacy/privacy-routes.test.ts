@@ -65,7 +65,7 @@ describe('DELETE /me', () => {
   test('leaves the user’s id and photo keys in no table or job, and no photo in the store', async ({
     campus,
   }) => {
-    const jobQueue = await startPgBossJobQueue(campus.databaseUrl, campus.logger);
+    const jobQueue = await startPgBossJobQueue(campus.databaseUrl, 30_000, campus.logger);
     onTestFinished(() => jobQueue.stopWorkers());
     await jobQueue.startWorkers(JOBS, Object.assign(campus.context, { jobQueue }));
     const user = await createUserWithEveryRecord(campus);

@@ -10,7 +10,7 @@ export function registerPrivacyRoutes(server: HttpServer, context: ServerContext
     () => ({ photoRetentionDays: context.photoRetentionDays }),
   );
 
-  server.get('/me/export', async (request, reply) => {
+  server.get('/me/export', { schema: { produces: ['application/json'] } }, async (request, reply) => {
     const json = await privacyService.exportUserData(context, request.actor.userId);
     return reply.type('application/json').send(json);
   });

@@ -17,19 +17,25 @@ export function registerProfileRoutes(server: HttpServer, context: ServerContext
     profileService.updateProfile(context, request.actor.userId, request.body),
   );
 
-  server.put('/me/photo', { schema: { response } }, async (request) =>
-    profileService.setProfilePhoto(
-      context,
-      request.actor.userId,
-      requireFile(await readMultipartForm(request), 'photo'),
-    ),
+  server.put(
+    '/me/photo',
+    { schema: { multipart: { files: { photo: 'image/jpeg' } }, response } },
+    async (request) =>
+      profileService.setProfilePhoto(
+        context,
+        request.actor.userId,
+        requireFile(await readMultipartForm(request), 'photo'),
+      ),
   );
 
   server.delete('/me/photo', { schema: { response } }, (request) =>
     profileService.setProfilePhoto(context, request.actor.userId, null),
   );
 
-  server.get('/users/:id/photo', { schema: { params: idParamsSchema } }, async (request, reply) =>
-    sendJpeg(reply, await profileService.getProfilePhoto(context, request.actor, request.params.id)),
+  server.get(
+    '/users/:id/photo',
+    { schema: { params: idParamsSchema, produces: ['image/jpeg'] } },
+    async (request, reply) =>
+      sendJpeg(reply, await profileService.getProfilePhoto(context, request.actor, request.params.id)),
   );
 }
