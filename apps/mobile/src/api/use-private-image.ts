@@ -2,10 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useUserScope } from '../runtime/runtime-context';
 import type { UserScope } from '../runtime/user-scope';
 import { EXTENDED_TIMEOUT_MS } from './http-transport';
-
-export function getImageCachePath(apiPath: string): string {
-  return `images/${apiPath.replace(/\W/g, '-')}.jpg`;
-}
+import { getImageCachePath } from './image-cache-path';
 
 async function loadPrivateImage({ api, cacheFiles }: UserScope, apiPath: string): Promise<string | null> {
   const cachePath = getImageCachePath(apiPath);

@@ -17,7 +17,7 @@ interface Identity {
 
 const IDENTITY: SecureValue<Identity | null> = { key: 'identity', defaultValue: null };
 
-export interface AccountState {
+interface AccountState {
   /** Null when signed out, and for a guest. */
   user: User | null;
   /** Null when signed out. */

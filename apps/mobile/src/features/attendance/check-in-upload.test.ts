@@ -56,10 +56,27 @@ test('a refused check-in keeps its reason and does not block a later one', async
   expect(await getStatus(phone, laterId)).toBe('accepted');
 });
 
-test('deletes the phone’s copy of the photo once it is uploaded', async ({ campus, student, session }) => {
+test('keeps an uploaded photo only as its cached thumbnail', async ({ campus, student, session }) => {
   const phone = await startTestPhone(campus, student);
 
   await queueCheckIn(phone, session);
 
-  expect(phone.device.listFilePaths()).toEqual([]);
+  expect(phone.device.listFilePaths()).toEqual([expect.stringMatching(/-thumbnail\.jpg$/)]);
+});
+
+test('reports an accepted and a refused check-in to analytics', async ({
+  campus,
+  student,
+  administrator,
+  session,
+}) => {
+  const phone = await startTestPhone(campus, student);
+
+  await queueCheckIn(phone, session);
+  await queueCheckIn(phone, session);
+
+  const getUsage = async () => (await campus.request(administrator, 'GET', '/admin/analytics')).body.items;
+  await expect
+    .poll(getUsage, { timeout: 10_000 })
+    .toMatchObject([{ submittedCheckInCount: 1, rejectedCheckInCount: 1 }]);
 });

@@ -1,5 +1,6 @@
 import { checkInSchema, type CheckInSubmission } from '@campus/domain';
 import { sendAnalyticsEvent } from '../../api/analytics';
+import { getImageCachePath } from '../../api/image-cache-path';
 import { isFinalRefusal } from '../../api/request-error';
 import type { OutboxHandler, SyncContext } from '../../sync/outbox';
 import { CHECK_IN_KIND, findCheckIn, storeServerCheckIns } from './check-in-repository';
@@ -11,7 +12,7 @@ export function getPendingPhotoPath(checkInId: string): string {
 }
 
 async function uploadCheckIn(
-  { api, clock, database, documentFiles }: SyncContext,
+  { api, clock, database, documentFiles, cacheFiles }: SyncContext,
   id: string,
   timeoutMs: number,
 ): Promise<void> {
@@ -35,6 +36,8 @@ async function uploadCheckIn(
       { method: 'POST', path: '/checkins', createForm, timeoutMs },
       checkInSchema,
     );
+    // The history then shows the photo without a download, and the server decodes nothing during a burst.
+    if (photo) await cacheFiles.copyFile(photo.uri, getImageCachePath(`/checkins/${id}/thumbnail`));
     await storeServerCheckIns(database, [checkIn]);
   }
   await documentFiles.deleteFile(photoPath);

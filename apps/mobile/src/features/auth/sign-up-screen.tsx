@@ -7,6 +7,7 @@ import { getErrorCode } from '../../api/request-error';
 import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { PasswordField } from '../../ui/form/password-field';
+import { useDiscardGuard } from '../../ui/form/use-discard-guard';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
 import { Screen } from '../../ui/screen';
 import { EmailField, FullNameField, StudentNumberField } from './account-fields';
@@ -20,11 +21,13 @@ function isEmailTaken(error: Error | null): boolean {
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation(['auth', 'errors']);
   const signUp = useSignUp();
-  const { control, handleSubmit, setError, setFocus } = useSchemaForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useSchemaForm({
     schema: signUpSchema,
     defaultValues: { fullName: '', studentNumber: '', email: '', password: '', language: useLanguage() },
     ruleMessages: { email: t('emailRule'), studentNumber: t('studentNumberRule') },
   });
+
+  useDiscardGuard(formState.isDirty && (signUp.isIdle || signUp.isError));
 
   function sendSignUp(input: SignUpInput): void {
     if (signUp.isPending) return;

@@ -14,7 +14,7 @@ export interface CapturedPhoto {
 
 export type LocationFailure = 'inaccurate_location' | 'outside_area' | 'mock_location';
 
-export type FlowState =
+type FlowState =
   | { step: 'requestingAccess' }
   | { step: 'locationRestricted'; restriction: LocationRestriction }
   | { step: 'locating'; startedAtMs: number; hasPhoto: boolean }

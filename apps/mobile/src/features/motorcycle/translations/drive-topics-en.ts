@@ -47,7 +47,7 @@ export const DRIVE_TOPICS_EN = {
       'Check that the case is free of oil, then refit the cover and tighten its bolts crosswise.',
     ],
     safety:
-      'Never start the engine with the cover off. Keep your fingers out from between belt and pulley, and grease off both.',
+      'Never start the engine with the cover off. Keep your fingers out from between belt and pulley. Never let grease get on either.',
     workshop:
       'Go to have the belt or rollers replaced, which takes a pulley holder and a torque wrench, and at once if you find cracks or oil.',
   },
