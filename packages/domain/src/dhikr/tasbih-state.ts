@@ -13,6 +13,8 @@ export interface CounterKey {
 export interface TasbihCounter extends CounterKey {
   count: number;
   changedAtMs: number;
+  /** The local date of `changedAtMs`. */
+  changedDate: string;
 }
 
 export interface TasbihState {
@@ -44,15 +46,19 @@ export function findUndoableCounter(counters: TasbihCounter[], groupId: string):
   return counters.find((counter) => counter.groupId === groupId && counter.count > 0);
 }
 
-/** Starts a new day when the local date has changed. A recitation in progress at midnight keeps its counters. */
+/** Returns the state for the local date of `nowMs`. A group that is in use at midnight keeps its counters. */
 export function advanceTasbihDate(state: TasbihState, nowMs: number): TasbihState {
   const date = getLocalDate(nowMs);
-  if (date === state.date) return state;
-
-  const [latest] = state.counters;
-  const isInProgress = latest && nowMs - latest.changedAtMs < COUNTER_IDLE_TIMEOUT_MS;
-  const counters = isInProgress ? state.counters.filter(({ groupId }) => groupId === latest.groupId) : [];
-  return { date, counts: {}, counters };
+  const activeCounters = state.counters.filter(
+    (counter) =>
+      counter.changedDate === date || Math.abs(nowMs - counter.changedAtMs) < COUNTER_IDLE_TIMEOUT_MS,
+  );
+  const activeGroupIds = new Set(activeCounters.map((counter) => counter.groupId));
+  return {
+    date,
+    counts: date === state.date ? state.counts : {},
+    counters: state.counters.filter((counter) => activeGroupIds.has(counter.groupId)),
+  };
 }
 
 /** Counting continues past `roundSize` in rounds. The count that completes a round still belongs to it. */

@@ -22,7 +22,7 @@ async function changeReadingSetting(name, role) {
 
 test('a search result opens its tasbih', async () => {
   await renderApp('/worship/dhikr');
-  await fillField('Search by name, words or meaning', 'thirst');
+  await fillField('Search name, text or meaning', 'thirst');
 
   await pressButton(/At iftar/);
 
@@ -32,7 +32,7 @@ test('a search result opens its tasbih', async () => {
 test('a search without a match says so', async () => {
   await renderApp('/worship/dhikr');
 
-  await fillField('Search by name, words or meaning', 'xyz');
+  await fillField('Search name, text or meaning', 'xyz');
 
   expect(await screen.findByText('No dhikr found')).toBeOnTheScreen();
 });

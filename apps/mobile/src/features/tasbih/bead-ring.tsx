@@ -36,7 +36,7 @@ interface BeadRingProps {
 
 export function BeadRing({ size, count, roundSize }: BeadRingProps): ReactNode {
   const beadCount = computeBeadCount(roundSize);
-  const latestIndex = Math.floor((count * beadCount) / roundSize) - 1;
+  const latestIndex = Math.ceil((count * beadCount) / roundSize) - 1;
   const beadSpacing = (Math.PI * size) / beadCount;
   const ringRadius = (size - beadSpacing) / 2;
   return (

@@ -5,8 +5,8 @@ import {
   mergeCounts,
   type CountChange,
   type DhikrCounts,
+  type TasbihCounter,
   type TasbihDay,
-  type TasbihState,
 } from '@campus/domain';
 import type { LocalDatabase } from '../../database/local-schema';
 import { writeSetting, type LocalSetting } from '../../database/local-settings';
@@ -17,9 +17,9 @@ import { readTargets } from '../targets/target-repository';
 import { storeDailyTotals } from './daily-total-repository';
 
 /** Current counts belong to one phone, so they are a setting and not a record. */
-export const TASBIH_COUNTERS: LocalSetting<Pick<TasbihState, 'date' | 'counters'>> = {
+export const TASBIH_COUNTERS: LocalSetting<TasbihCounter[]> = {
   key: 'tasbihCounters',
-  defaultValue: { date: '', counters: [] },
+  defaultValue: [],
 };
 
 export const TASBIH_DAY: RecordKind<TasbihDay> = {
@@ -49,11 +49,11 @@ export async function readDayCounts(database: LocalDatabase, date: string): Prom
   return mergeCounts(records.map(({ data }) => data.counts));
 }
 
-/** Adds `changes` to this replica's records and stores the counters of `state`, in one transaction. */
+/** Adds `changes` to this replica's records and stores `counters`, in one transaction. */
 export function saveTasbihChanges(
   { records, replicaId }: UserScope,
   changes: CountChange[],
-  state: TasbihState,
+  counters: TasbihCounter[],
 ): Promise<void> {
   return records.runTransaction(async (transaction, writer) => {
     const { dailyTotal: dailyTarget } = await readTargets(transaction);
@@ -63,6 +63,6 @@ export function saveTasbihChanges(
       const counts = applyCountChanges(storedDay?.counts ?? {}, date, changes);
       await writer.saveRecord(TASBIH_DAY, id, { counts, dailyTarget });
     }
-    await writeSetting(transaction, TASBIH_COUNTERS, { date: state.date, counters: state.counters });
+    await writeSetting(transaction, TASBIH_COUNTERS, counters);
   });
 }

@@ -102,6 +102,18 @@ test.each([
   expect(getCounts(store)).toEqual({ current: expectedCount, today: 0 });
 });
 
+test('a count that was kept at midnight expires when no tap follows', async () => {
+  const { device, store } = await launchTasbih();
+  await tapTahlil(store, 5);
+  device.setTime('2027-01-12T00:01');
+  await store.reloadCounts();
+
+  device.setTime('2027-01-12T05:00');
+  await store.reloadCounts();
+
+  expect(getCounts(store).current).toBe(0);
+});
+
 test('undo just after midnight removes the tap from the previous date', async () => {
   const { device, scope, store } = await launchTasbih();
   await tapTahlil(store, 5);

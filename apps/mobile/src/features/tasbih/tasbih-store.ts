@@ -4,6 +4,7 @@ import {
   applyCountChanges,
   findUndoableCounter,
   getCurrentCount,
+  getLocalDate,
   replaceCounter,
   type Clock,
   type CountChange,
@@ -42,7 +43,7 @@ export interface TasbihStore {
 export async function openTasbihStore(scope: UserScope, clock: Clock): Promise<TasbihStore> {
   const storedCounters = await readSetting(scope.database, TASBIH_COUNTERS);
   const state = createStore<TasbihStoreState>(() => ({
-    today: { ...storedCounters, counts: {} },
+    today: { date: getLocalDate(clock.getNowMs()), counts: {}, counters: storedCounters },
     hasSaveFailed: false,
   }));
   const unsavedChanges: CountChange[] = [];
@@ -53,7 +54,7 @@ export async function openTasbihStore(scope: UserScope, clock: Clock): Promise<T
 
   async function writeChanges(): Promise<boolean> {
     const changes = [...unsavedChanges];
-    const isSaved = await saveTasbihChanges(scope, changes, state.getState().today).then(
+    const isSaved = await saveTasbihChanges(scope, changes, state.getState().today.counters).then(
       () => true,
       () => false,
     );
@@ -91,7 +92,7 @@ export async function openTasbihStore(scope: UserScope, clock: Clock): Promise<T
     updateToday({
       date,
       counts: applyCountChanges(counts, date, changes),
-      counters: replaceCounter(counters, { ...key, count, changedAtMs: clock.getNowMs() }),
+      counters: replaceCounter(counters, { ...key, count, changedAtMs: clock.getNowMs(), changedDate: date }),
     });
   }
 

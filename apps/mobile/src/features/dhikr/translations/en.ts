@@ -24,7 +24,7 @@ export const en = {
   recite: { unstarted: 'Start reciting', started: 'Continue reciting', complete: 'Recite again' },
   list: {
     title: 'All dhikr',
-    search: 'Search by name, words or meaning',
+    search: 'Search name, text or meaning',
     add: 'Add your own dhikr',
     custom: 'Your own dhikr',
     edit: 'Edit {{title}}',
