@@ -48,7 +48,7 @@ test.for(['an anonymous client', 'a classmate', 'the lecturer of another class']
 
     expect(filterServerErrors(responses)).toEqual([]);
     expect(filterResponsesContaining(responses, privateValues)).toEqual([]);
-    expect(filterFileResponses(responses, listValues(ownerRows, ['id']))).toEqual([]);
+    expect(filterFileResponses(responses, [campus.course.id, ...listValues(ownerRows, ['id'])])).toEqual([]);
     expect(await readOwnerRows(campus)).toEqual(ownerRows);
   },
 );

@@ -15,9 +15,12 @@ import { VALID_JPEG } from './sample-values.ts';
 /** Marks the response to a request that passed the onRequest hooks, which check the token and the role. */
 export const GUARDS_PASSED_HEADER = 'x-guards-passed';
 
-/** Creates a student with a check-in, an excuse and a personal record. */
+/** Creates a student with a profile photo, a check-in, an excuse and a personal record. */
 async function createStudentWithData(campus, session, fullName) {
   const student = await createLinkedStudent(campus, { fullName });
+  const photoForm = new FormData();
+  photoForm.append('photo', new Blob([VALID_JPEG]), 'photo.jpg');
+  await campus.request(student, 'PUT', '/me/photo', photoForm);
   await createCheckIn(campus, student, session, { photo: VALID_JPEG });
   await createExcuse(campus, student, { note: `Note of ${fullName}`, image: VALID_JPEG });
   const record = { kind: 'odometer_reading', id: 'current', version: 1, replicaId: randomUUID() };
@@ -50,5 +53,5 @@ export async function startPopulatedCampus() {
     'the lecturer of the class': await createLecturer(campus, course),
     'an administrator': await createAdministrator(campus),
   };
-  return { ...campus, routes, owner, usersByRole };
+  return { ...campus, routes, course, owner, usersByRole };
 }

@@ -16,31 +16,35 @@ function listBoundaryValues({ type, requirement, pipe = [] }) {
   return pipe.flatMap(listBoundaryValues);
 }
 
-function createScalarArbitrary(schema, fieldName, listIds) {
+function createScalarArbitrary(schema, fieldName, { listIds, allowsEdgeValue }) {
   const filterValid = (values) => values.filter((value) => v.is(schema, value));
-  return pickWeighted(
-    [60, filterValid(listIds(fieldName))],
-    [15, filterValid(TYPICAL_VALUES_BY_FIELD[fieldName] ?? TYPICAL_VALUES)],
-    [5, filterValid([...EDGE_VALUES, ...listBoundaryValues(schema)])],
-    [1, EDGE_VALUES],
-  );
+  const candidateLists = [listIds(fieldName), TYPICAL_VALUES_BY_FIELD[fieldName] ?? [], TYPICAL_VALUES];
+  const typicalValues = candidateLists.map(filterValid).find((values) => values.length > 0) ?? TYPICAL_VALUES;
+  if (!allowsEdgeValue) return fc.constantFrom(...typicalValues);
+  const validEdgeValues = filterValid([...EDGE_VALUES, ...listBoundaryValues(schema)]);
+  return pickWeighted([3, typicalValues], [3, validEdgeValues], [1, EDGE_VALUES]);
 }
 
-export function createObjectArbitrary(entries, listIds) {
-  const fields = Object.entries(entries).map(([name, schema]) => [
-    name,
-    createValueArbitrary(schema, name, listIds),
-  ]);
-  return fc.record(Object.fromEntries(fields));
+/** Allows an edge value in one field at a time, so that the other fields do not get the request rejected. */
+export function createObjectArbitrary(entries, { listIds, allowsEdgeValue }) {
+  function createRecord(edgeFieldName) {
+    const fields = Object.entries(entries).map(([name, schema]) => [
+      name,
+      createValueArbitrary(schema, name, { listIds, allowsEdgeValue: name === edgeFieldName }),
+    ]);
+    return fc.record(Object.fromEntries(fields));
+  }
+  const edgeFieldNames = allowsEdgeValue ? Object.keys(entries) : [];
+  return fc.oneof(...[null, ...edgeFieldNames].map(createRecord));
 }
 
 /**
- * Generates near-valid values for a valibot schema. Most pass validation and so reach the service, often with
- * an edge value in one field. `listIds(fieldName)` returns the ids of existing rows that the field can reference.
+ * Generates near-valid values for a valibot schema, most of which pass validation and so reach the service.
+ * `options.listIds(fieldName)` returns the ids of existing rows that the field can reference.
  */
-export function createValueArbitrary(schema, fieldName, listIds) {
-  const createChild = (childSchema) => createValueArbitrary(childSchema, fieldName, listIds);
-  if (schema.entries) return createObjectArbitrary(schema.entries, listIds);
+export function createValueArbitrary(schema, fieldName, options) {
+  const createChild = (childSchema) => createValueArbitrary(childSchema, fieldName, options);
+  if (schema.entries) return createObjectArbitrary(schema.entries, options);
   switch (schema.type) {
     case 'optional':
       return fc.option(createChild(schema.wrapped), { nil: undefined, freq: 2 });
@@ -61,6 +65,6 @@ export function createValueArbitrary(schema, fieldName, listIds) {
     case 'literal':
       return fc.constant(schema.literal);
     default:
-      return createScalarArbitrary(schema, fieldName, listIds);
+      return createScalarArbitrary(schema, fieldName, options);
   }
 }
