@@ -1,6 +1,6 @@
 import { ApiError } from '../api-error.ts';
 
-export interface StoredPhoto {
+interface StoredPhoto {
   key: string;
   modifiedAt: Date;
 }
