@@ -68,6 +68,7 @@ test('Retry downloads the campus’s settings after a failure', async () => {
 
 test('requests no campus settings for a guest', async () => {
   const { api, runtime } = await renderApp('/sign-in', { user: null });
+  await screen.findByRole('button', { name: 'Sign in' });
   await act(() => runtime.accounts.continueAsGuest());
 
   await act(async () => router.navigate('/worship'));
