@@ -114,3 +114,19 @@ test('reminders', async ({ campus, phone, captureScreen }) => {
   await scrollToText(phone, t('reminders:groups.dhikr'));
   await captureScreen('reminders-ramadan', t('reminders:sahurLead.title'));
 });
+
+test.describe('in another time zone', () => {
+  test.use({ timezoneId: 'Asia/Makassar' });
+
+  test('prayer: away from campus', async ({ campus, phone, captureScreen }) => {
+    const { t } = phone;
+    await launchAt({ campus, phone }, '2027-02-10T05:00', '/worship');
+    await captureScreen('prayer-away', `${t('prayer:campus')} · UTC+7`);
+    await phone.pressRow('UTC+7');
+    await phone.fillField(t('prayer:form.position'), '-5.13, 119.42');
+    await phone.pressButton(new RegExp(t('prayer:tables.lowland')), 'radio');
+    await phone.pressButton(t('save'));
+    await phone.pressRow(t('prayer:chosenLocation'));
+    await captureScreen('prayer-location-chosen', t('prayer:location.useCampus'));
+  });
+});

@@ -78,7 +78,7 @@ function LocationTimetable({ location, overrides }: LocationTimetableProps): Rea
             onChange={setMonthOffset}
           />
         ) : (
-          <Text variant="bodyStrong" role="heading" align="center" style={{ paddingVertical: 12 }}>
+          <Text variant="secondaryStrong" role="heading" align="center" style={{ paddingVertical: 14 }}>
             {formatRamadanTitle(ramadan)}
           </Text>
         )}

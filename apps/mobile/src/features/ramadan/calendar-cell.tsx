@@ -54,43 +54,48 @@ export function CalendarCell({ period, date, today, entry, onPress }: CalendarCe
   };
   const markers = MARKERS.filter(({ name }) => isMarked[name]);
   const title = isFastingDay ? t('dayTitle', { day }) : t('firstNight');
+  const label = [title, formatDate(date, 'long'), ...markers.map(({ name }) => t(name))].join(', ');
+  const isEditable = date <= today;
+  const textColor = isEditable ? 'text' : 'textSecondary';
 
-  return (
-    <Touchable
-      aria-label={[title, formatDate(date, 'long'), ...markers.map(({ name }) => t(name))].join(', ')}
-      disabled={date > today}
-      onPress={onPress}
-      style={styles.cell}
+  const content = (
+    <Column
+      align="center"
+      style={[
+        styles.content,
+        isEditable && { backgroundColor: colors[fast ? FAST_BACKGROUNDS[fast] : 'surfaceMuted'] },
+        date === today && { borderColor: colors.accent },
+      ]}
     >
-      <Column
-        align="center"
-        style={[
-          styles.content,
-          { backgroundColor: colors[fast ? FAST_BACKGROUNDS[fast] : 'background'] },
-          date === today && { borderColor: colors.accent },
-        ]}
-      >
-        <Row style={styles.dayNumber}>
-          {isFastingDay ? (
-            <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
-              {day}
-            </Text>
-          ) : (
-            <MoonStar size={18} color={colors.text} />
-          )}
-        </Row>
-        <Row style={styles.markers}>
-          {markers.map(({ name, icon: Icon, color }) => (
-            <Icon key={name} size={11} strokeWidth={2.75} color={colors[color]} />
-          ))}
-          {markers.length === 0 && (
-            <Text variant="caption" numberOfLines={1} allowFontScaling={false} style={styles.gregorianDate}>
-              {formatDate(date, 'short')}
-            </Text>
-          )}
-        </Row>
-      </Column>
+      <Row style={styles.dayNumber}>
+        {isFastingDay ? (
+          <Text variant={isEditable ? 'bodyStrong' : 'body'} color={textColor} maxFontSizeMultiplier={1.3}>
+            {day}
+          </Text>
+        ) : (
+          <MoonStar size={18} color={colors[textColor]} />
+        )}
+      </Row>
+      <Row style={styles.markers}>
+        {markers.map(({ name, icon: Icon, color }) => (
+          <Icon key={name} size={11} strokeWidth={2.75} color={colors[color]} />
+        ))}
+        {markers.length === 0 && (
+          <Text variant="caption" numberOfLines={1} allowFontScaling={false} style={styles.gregorianDate}>
+            {formatDate(date, 'short')}
+          </Text>
+        )}
+      </Row>
+    </Column>
+  );
+  return isEditable ? (
+    <Touchable aria-label={label} onPress={onPress} style={styles.cell}>
+      {content}
     </Touchable>
+  ) : (
+    <Column accessible aria-label={label} style={styles.cell}>
+      {content}
+    </Column>
   );
 }
 

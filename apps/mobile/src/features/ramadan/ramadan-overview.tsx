@@ -38,7 +38,7 @@ function useLogRowTexts(
     return {
       title: dayCount > 1 ? t('overview.countdown', { dayCount }) : t('overview.startsTonight'),
       subtitle: t(source === 'estimate' ? 'overview.estimatedFirstFast' : 'overview.firstFast', {
-        date: formatDate(date, 'weekday'),
+        date: formatDate(date, 'short'),
       }),
     };
   }
@@ -63,6 +63,8 @@ export function RamadanOverview({ status }: { status: WorshipStatus }): ReactNod
   const { hijriDate, ramadan, fast, isNight, nightNumber } = status;
   const isRamadan = hijriDate.month === RAMADAN_MONTH;
   const isIftarTime = fast !== null && fast.nextTimeName === null;
+  // Without prayer times the night has no known start, so its supplication shows all day.
+  const isInLastTenNights = (nightNumber ?? 0) >= FIRST_OF_LAST_TEN_NIGHTS && (isNight || !status.prayerDay);
   const makeUpCount = state ? countFastsToMakeUp(state.log, state.overrides) : 0;
 
   return (
@@ -75,7 +77,7 @@ export function RamadanOverview({ status }: { status: WorshipStatus }): ReactNod
           message={t(status.isHijriDateEstimated ? 'eid.estimated' : 'eid.message')}
         />
       )}
-      {(isIftarTime || (isRamadan && !isNight)) && <RamadanSupplicationCard occasion="iftar" />}
+      {isIftarTime && <RamadanSupplicationCard occasion="iftar" />}
       <ListGroup>
         <ListRow
           {...logRowTexts}
@@ -85,9 +87,8 @@ export function RamadanOverview({ status }: { status: WorshipStatus }): ReactNod
         {nightNumber !== null && isRamadan && <LastTenNights period={ramadan} nightNumber={nightNumber} />}
         {makeUpCount > 0 && !isRamadan && <MakeUpRow remainingCount={makeUpCount} />}
       </ListGroup>
-      {nightNumber !== null && nightNumber >= FIRST_OF_LAST_TEN_NIGHTS && (
-        <RamadanSupplicationCard occasion="laylatAlQadr" />
-      )}
+      {isRamadan && !isNight && <RamadanSupplicationCard occasion="iftar" />}
+      {isInLastTenNights && <RamadanSupplicationCard occasion="laylatAlQadr" />}
     </>
   );
 }

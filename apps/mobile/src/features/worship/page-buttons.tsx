@@ -33,7 +33,7 @@ export function PageButtons({
         isDisabled={index <= firstIndex}
         onPress={() => onChange(index - 1)}
       />
-      <Text variant="bodyStrong" role="heading" align="center">
+      <Text variant="secondaryStrong" role="heading" align="center">
         {title}
       </Text>
       <IconButton

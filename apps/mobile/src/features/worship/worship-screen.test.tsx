@@ -28,6 +28,7 @@ test.each([
   ['2027-02-07T12:00:00', {}, 'Ramadan begins tonight'],
   ['2027-02-08T12:00:00', {}, '1 Ramadan 1448 AH (estimate)'],
   ['2027-02-09T12:00:00', { firstDay: '2027-02-09' }, '1 Ramadan 1448 AH'],
+  ['2027-02-08T18:30:00', {}, 'At iftar'],
   ['2027-02-27T21:00:00', {}, 'Tonight is night 21, an odd night. Seek Laylat al-Qadr.'],
   ['2027-03-09T07:00:00', { lastDay: '2027-03-08' }, 'Eid Mubarak'],
   ['2027-03-09T07:00:00', { lastDay: '2027-03-09' }, 'Ramadan log · day 30'],

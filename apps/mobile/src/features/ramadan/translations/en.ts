@@ -51,7 +51,7 @@ export const en = {
     noneRemaining: 'Nothing to make up',
     oneRemaining: '1 day left',
     manyRemaining: '{{remainingCount}} days left',
-    empty: 'Days that you mark as not fasted in your Ramadan log appear here.',
+    empty: 'Days that you mark as not fasted in your Ramadan log appear here, from earlier years too.',
     instruction: 'Tick a day off once you have made it up.',
     complete: 'Alhamdulillah, you have made up every missed fast.',
     progress: '{{madeUpCount}} of {{missedCount}} made up',

@@ -23,7 +23,7 @@ export const id: typeof en = {
     countdown: 'Ramadan {{dayCount}} hari lagi',
     startsTonight: 'Ramadan mulai malam ini',
     firstFast: 'Awal puasa {{date}}',
-    estimatedFirstFast: 'Puasa {{date}} (perkiraan)',
+    estimatedFirstFast: 'Awal puasa {{date}} (perkiraan)',
     day: 'Jurnal · hari ke-{{day}}',
     night: 'Jurnal · malam ke-{{day}}',
     totals: '{{fastedCount}} puasa · {{tarawihCount}} tarawih · {{juzCount}} juz',
@@ -53,7 +53,8 @@ export const id: typeof en = {
     noneRemaining: 'Tidak ada utang puasa',
     oneRemaining: 'Sisa 1 hari',
     manyRemaining: 'Sisa {{remainingCount}} hari',
-    empty: 'Hari yang kamu tandai tidak puasa di jurnal Ramadan akan muncul di sini.',
+    empty:
+      'Hari yang kamu tandai tidak puasa di jurnal Ramadan akan muncul di sini, termasuk dari tahun-tahun lalu.',
     instruction: 'Centang harinya setelah puasanya kamu ganti.',
     complete: 'Alhamdulillah, semua puasamu sudah diganti.',
     progress: '{{madeUpCount}} dari {{missedCount}} sudah diganti',
