@@ -18,7 +18,7 @@ export const EMPTY_RAMADAN_DAY: RamadanDay = {
 /** The entries of all years, by Gregorian date. */
 export type RamadanLog = Record<string, RamadanDay>;
 
-export interface RamadanTotals {
+interface RamadanTotals {
   fastedCount: number;
   tarawihCount: number;
   juzCount: number;

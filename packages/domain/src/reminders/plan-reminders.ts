@@ -14,7 +14,7 @@ const PLANNED_DAY_COUNT = MAX_REMINDER_COUNT + 2;
 export const DHIKR_DELAY_MINUTES = 20;
 export const SESSION_CLOSING_LEAD_MINUTES = 10;
 
-export interface WorshipReminder {
+interface WorshipReminder {
   kind: WorshipReminderKind;
   timeMs: number;
   day: PrayerDay;
@@ -22,7 +22,7 @@ export interface WorshipReminder {
   timeName: PrayerTimeName;
 }
 
-export interface SessionReminder {
+interface SessionReminder {
   kind: ReminderKind<'attendance'>;
   timeMs: number;
   session: AttendanceSession;

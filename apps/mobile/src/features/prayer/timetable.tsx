@@ -18,7 +18,7 @@ import { usePrayerFormatters } from './use-prayer-formatters';
 
 const MIN_TABLE_WIDTH = 360;
 
-export interface TimetableDay extends PrayerDay {
+interface TimetableDay extends PrayerDay {
   hijriDate: HijriDate;
 }
 
