@@ -21,6 +21,7 @@ const ROW_ERROR_CAUSES = [
   'value_too_long',
   'converted_to_date',
   'lost_precision',
+  'formula_error',
   'leading_zeros_differ',
   'invalid_student_number',
   'invalid_email',

@@ -77,6 +77,7 @@ export const en = {
     converted_to_date:
       'The spreadsheet turned this into the date {{value}}. Format the column as text and type it again.',
     lost_precision: 'The spreadsheet rounded this to {{value}}. Format the column as text and type it again.',
+    formula_error: 'The formula in this cell gives an error. Correct it, or type the value.',
     leading_zeros_differ:
       'The file has {{value}}, but the roster has {{conflictsWith}}. Restore the missing zeros.',
     invalid_student_number:
@@ -96,7 +97,7 @@ export const en = {
     skipped_sheet: 'Skipped, because it doesn’t have the required columns.',
     repeated_row: '{{value}} is also in row {{conflictsWith}}, and is imported once.',
     short_student_number: '{{value}} is shorter than most numbers here. It may have lost leading zeros.',
-    missing_class: 'Without a class, this student joins no course.',
+    missing_class: 'Without a class, a new student joins no course.',
     empty_class: 'The roster has no students in “{{value}}” yet.',
     unknown_lecturer:
       'No account has the e-mail “{{value}}”. Import again after they sign up to assign them.',

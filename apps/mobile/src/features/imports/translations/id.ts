@@ -77,6 +77,7 @@ export const id: typeof en = {
     converted_to_date:
       'Isinya berubah menjadi tanggal {{value}}. Ubah format kolom menjadi teks, lalu ketik ulang.',
     lost_precision: 'Isinya dibulatkan menjadi {{value}}. Ubah format kolom menjadi teks, lalu ketik ulang.',
+    formula_error: 'Rumus di sel ini menghasilkan galat. Perbaiki rumusnya, atau ketik nilainya.',
     leading_zeros_differ:
       'Di berkas tertulis {{value}}, tetapi di daftar {{conflictsWith}}. Kembalikan angka nol yang hilang.',
     invalid_student_number:
@@ -97,7 +98,7 @@ export const id: typeof en = {
     repeated_row: '{{value}} juga ada di baris {{conflictsWith}}, dan diimpor sekali saja.',
     short_student_number:
       '{{value}} lebih pendek daripada kebanyakan NIM di sini. Angka nol di depannya mungkin hilang.',
-    missing_class: 'Tanpa kelas, mahasiswa ini tidak masuk mata kuliah mana pun.',
+    missing_class: 'Tanpa kelas, mahasiswa baru tidak masuk mata kuliah mana pun.',
     empty_class: 'Belum ada mahasiswa kelas “{{value}}” di daftar.',
     unknown_lecturer: 'Belum ada akun dengan email “{{value}}”. Impor lagi setelah dosennya mendaftar.',
     unverified_lecturer: '{{value}} belum diverifikasi. Impor lagi setelah dosennya memverifikasi email.',

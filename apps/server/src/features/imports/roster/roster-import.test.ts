@@ -35,6 +35,12 @@ test('a preview tells added, updated and unchanged students apart', async ({ cam
   ]);
 });
 
+test('warns once when new students come from a file without a class column', async ({ importFile }) => {
+  const { body } = await importFile('NIM,Nama\n001,Siti\n002,Budi');
+
+  expect(body.warnings).toMatchObject([{ cause: 'missing_class', row: null }]);
+});
+
 test('a preview stores nothing', async ({ importFile, listRoster }) => {
   await importFile('NIM,Nama\n001,Siti', { dryRun: true });
 

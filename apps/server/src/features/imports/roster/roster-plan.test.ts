@@ -28,9 +28,11 @@ test.each([
   ['001;Siti;2027-01-02 00:00', 'converted_to_date', 'classGroup', '2027-01-02 00:00'],
   ['001;Jos\uFFFD;TE-1A', 'invalid_text', 'fullName', 'Jos\uFFFD'],
   [`001;${'A'.repeat(101)};TE-1A`, 'value_too_long', 'fullName', 'A'.repeat(101)],
+  ['001;\u001B[32mSiti;TE-1A', 'invalid_text', 'fullName', '\uFFFD[32mSiti'],
+  ['001;#REF!;TE-1A', 'formula_error', 'fullName', '#REF!'],
   ['001;Siti;TE-1A;siti@campus', 'invalid_email', 'email', 'siti@campus'],
   ['001;Siti;S.T.;TE-1A;siti@campus.example', 'extra_cell', null, 'siti@campus.example'],
-])('reports the row %s as %s', async (line, cause, column, value) => {
+])('reports the row %j as %s', async (line, cause, column, value) => {
   expect((await planLines([line])).errors).toMatchObject([{ cause, row: 2, column, value }]);
 });
 

@@ -1,4 +1,4 @@
-import type { RosterEntryInput, RosterImportRow } from '@campus/domain';
+import { createImportProblem, type RosterEntryInput, type RosterImportRow } from '@campus/domain';
 import { computeChange } from '../import-changes.ts';
 import type { ProblemLists } from '../import-problems.ts';
 import { createCellProblem, type ParsedRow } from '../table/table-row.ts';
@@ -69,6 +69,8 @@ function warnOfAddedEntries(
     if (source.cells.classGroup === '')
       warnings.push(createCellProblem('missing_class', source, 'classGroup'));
   }
+  if (addedEntries.some(({ source }) => source.cells.classGroup === undefined))
+    warnings.push(createImportProblem('missing_class', { column: 'classGroup' }));
 }
 
 /** Returns each listed student as the roster holds them after the import. */

@@ -36,6 +36,12 @@ test.each(['utf8', 'latin1'])('decodes the only accent of a long %s file', async
   expect(rows.at(-1).cells.fullName).toBe('Hélène');
 });
 
+test('keeps a zero-width non-joiner that is part of a name', async () => {
+  const [{ cells }] = await readRoster('NIM,Nama\n001\u200C,علی\u200Cرضا');
+
+  expect(cells).toEqual({ studentNumber: '001', fullName: 'علی\u200Cرضا' });
+});
+
 test('numbers rows as a spreadsheet program does', async () => {
   const rows = await readRoster('Roster\n\nNIM,Nama\n001,"Siti\nAminah"\n\n002,Budi');
 

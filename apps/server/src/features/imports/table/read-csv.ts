@@ -1,11 +1,13 @@
-import type { ImportKind } from '@campus/domain';
+import { MAX_IMPORT_ROW_COUNT, type ImportKind } from '@campus/domain';
 import { analyse } from 'chardet';
 import Papa from 'papaparse';
 import { refuseFile } from '../import-problems.ts';
 import { findHeader } from './find-header.ts';
-import { HEADER_SEARCH_ROW_COUNT, MAX_SHEET_ROW_COUNT, type Sheet } from './sheet.ts';
+import { HEADER_SEARCH_ROW_COUNT, type Sheet } from './sheet.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+// Bounds the work before data rows can be counted. It admits an empty line after each data row.
+const MAX_LINE_COUNT = 2 * MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT;
 const LINE_FEED = 0x0a;
 const MAX_ASCII_BYTE = 0x7f;
 const SAMPLE_BLOCK_BYTES = 32 * 1024;
@@ -40,7 +42,7 @@ function selectDelimiter(text: string, kind: ImportKind): string | undefined {
 
 export function readCsv(content: Buffer, kind: ImportKind): Sheet {
   const lineCount = content.reduce((count, byte) => (byte === LINE_FEED ? count + 1 : count), 0);
-  if (lineCount > MAX_SHEET_ROW_COUNT) refuseFile('too_many_rows');
+  if (lineCount > MAX_LINE_COUNT) refuseFile('too_many_rows');
 
   const text = decodeText(content).replace(/\r\n?/g, '\n');
   // Only a binary file, such as XLS, an encrypted workbook or an image, contains U+0000.

@@ -6,7 +6,7 @@ import { isWorkbook, readWorkbook } from './read-workbook.ts';
 import { normalizeText, toKeyword, type Sheet } from './sheet.ts';
 import type { TableRow } from './table-row.ts';
 
-const PLACEHOLDER_PATTERN = /^([-–—]+|#?n\/a|null)$/i;
+const PLACEHOLDER_PATTERN = /^([-–—]+|n\/a|null)$/i;
 const TOTAL_LABEL_PATTERN = /^(total|jumlah)(mahasiswa|students|sks)?\d*$/;
 
 function isRepeatedHeader(texts: string[], { keywords, columnIndexes }: Header): boolean {

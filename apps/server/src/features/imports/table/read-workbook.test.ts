@@ -23,6 +23,15 @@ const TWO_CLASS_SHEETS = [
   },
 ];
 
+/** Gives a workbook a feature that write-excel-file cannot write. */
+function replaceXml(content, pattern, replacement) {
+  const entries = [...unpackWorkbook(content)].map(([path, xml]) => [
+    path,
+    Buffer.from(xml.toString().replace(pattern, replacement)),
+  ]);
+  return Buffer.from(zipSync(Object.fromEntries(entries)));
+}
+
 test.each([
   ['text with leading zeros', '0012345', '0012345'],
   ['a number', 202701001234, '202701001234'],
@@ -71,13 +80,21 @@ test('warns of a sheet without the required columns', async () => {
 });
 
 test('ignores a hidden sheet', async () => {
-  const files = unpackWorkbook(await writeXlsxFile(TWO_CLASS_SHEETS).toBuffer());
-  const workbookXml = files.get('xl/workbook.xml').toString().replace('name="TE-1A"', '$& state="hidden"');
-  files.set('xl/workbook.xml', Buffer.from(workbookXml));
+  const content = await writeXlsxFile(TWO_CLASS_SHEETS).toBuffer();
 
-  const sheets = await readWorkbook(Buffer.from(zipSync(Object.fromEntries(files))));
+  const sheets = await readWorkbook(replaceXml(content, 'name="TE-1A"', 'name="TE-1A" state="hidden"'));
 
   expect(sheets.map(({ name }) => name)).toEqual(['TE-1B']);
+});
+
+test('does not read a failed formula as an empty cell', async () => {
+  const content = await createWorkbook([[1, 'Siti']]);
+
+  const [sheet] = await readWorkbook(
+    replaceXml(content, /<c r="A1".*?<\/c>/, '<c r="A1" t="e"><v>#REF!</v></c>'),
+  );
+
+  expect(sheet.rows).toEqual([['#ERROR!', 'Siti']]);
 });
 
 test('refuses a small workbook that unpacks to 70 MB', async () => {

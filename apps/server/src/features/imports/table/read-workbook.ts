@@ -1,11 +1,12 @@
-import { getCalendarDate, getTimeOfDay, MINUTE_MS } from '@campus/domain';
+import { getCalendarDate, getTimeOfDay, MAX_IMPORT_ROW_COUNT, MINUTE_MS } from '@campus/domain';
 import readXlsxFile, { type CellValue, type SheetData } from 'read-excel-file/node';
 import { ImportRefusal, refuseFile } from '../import-problems.ts';
-import { MAX_SHEET_ROW_COUNT, normalizeText, type Sheet } from './sheet.ts';
+import { HEADER_SEARCH_ROW_COUNT, normalizeText, type Sheet } from './sheet.ts';
 import { unpackWorkbook } from './unpack-workbook.ts';
 import { readWorkbookLayout, type SheetLayout } from './workbook-layout.ts';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+const MAX_FILLED_ROW_COUNT = MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT;
 // read-excel-file allocates every cell of a sheet's extent, including the empty ones.
 const MAX_CELL_COUNT = 10_000_000;
 // Spreadsheet programs keep 15 significant digits.
@@ -34,12 +35,16 @@ function formatCell(value: CellValue | null): string {
 }
 
 /** Returns the text that a spreadsheet program displays. A merged cell's text applies to each of its rows. */
-function formatRows(data: SheetData, { paddedCells, mergedRanges }: SheetLayout): string[][] {
+function formatRows(data: SheetData, { paddedCells, errorCells, mergedRanges }: SheetLayout): string[][] {
   const rows = data.map((values) => values.map(formatCell));
   for (const { rowIndex, columnIndex, format } of paddedCells) {
     const value = data[rowIndex]?.[columnIndex];
     const cells = rows[rowIndex];
     if (cells && typeof value === 'number') cells[columnIndex] = formatNumberCell(value, format);
+  }
+  for (const { rowIndex, columnIndex } of errorCells) {
+    const cells = rows[rowIndex];
+    if (cells && columnIndex < cells.length) cells[columnIndex] = '#ERROR!';
   }
   for (const { start, end } of mergedRanges) {
     const text = rows[start.rowIndex]?.[start.columnIndex];
@@ -51,7 +56,8 @@ function formatRows(data: SheetData, { paddedCells, mergedRanges }: SheetLayout)
 
 async function readVisibleSheets(content: Buffer): Promise<Sheet[]> {
   const layouts = readWorkbookLayout(unpackWorkbook(content));
-  if (layouts.some(({ rowCount }) => rowCount > MAX_SHEET_ROW_COUNT)) refuseFile('too_many_rows');
+  if (layouts.some(({ filledRowCount }) => filledRowCount > MAX_FILLED_ROW_COUNT))
+    refuseFile('too_many_rows');
   const cellCount = layouts.reduce((total, { rowCount, columnCount }) => total + rowCount * columnCount, 0);
   if (cellCount > MAX_CELL_COUNT) refuseFile('workbook_too_large');
 

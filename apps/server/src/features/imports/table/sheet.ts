@@ -1,10 +1,5 @@
-import { MAX_IMPORT_ROW_COUNT } from '@campus/domain';
-
 /** The header must be within this many rows of the top of its sheet. */
 export const HEADER_SEARCH_ROW_COUNT = 100;
-
-/** Bounds the work before data rows can be counted. It admits an empty row after each data row. */
-export const MAX_SHEET_ROW_COUNT = 2 * MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT;
 
 export interface Sheet {
   /** Null when the file has one sheet. */
@@ -13,12 +8,18 @@ export interface Sheet {
   rows: string[][];
 }
 
-/** Removes invisible characters, and collapses white space and control characters to one space. */
+export const REPLACEMENT_CHARACTER = '\uFFFD';
+
+// After a character outside ASCII, a zero-width joiner or non-joiner is part of the spelling.
+const INVISIBLE_CHARACTER_PATTERN = /(?!(?<=\P{ASCII})\p{Join_Control})\p{Cf}/gu;
+
+/** Removes invisible characters, collapses white space, and turns other control characters into U+FFFD. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(/\s+/g, ' ')
+    .replace(/\p{Cc}/gu, REPLACEMENT_CHARACTER)
     .trim();
 }
 

@@ -1,6 +1,7 @@
 import { createImportProblem, type ImportColumn, type ImportProblem } from '@campus/domain';
 import * as v from 'valibot';
 import type { ProblemCause, ProblemLists } from '../import-problems.ts';
+import { REPLACEMENT_CHARACTER } from './sheet.ts';
 
 export interface TableRow {
   sheet: string | null;
@@ -16,7 +17,7 @@ export type ParsedRow<Values> = Values & { source: TableRow };
 const MAX_REPORTED_VALUE_LENGTH = 120;
 const DATE_CELL_PATTERN = /^\d{4}-\d\d-\d\d \d\d:\d\d$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
-const REPLACEMENT_CHARACTER = '\uFFFD';
+const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 const INVALID_VALUE_CAUSES: Partial<Record<ImportColumn, ProblemCause>> = {
   studentNumber: 'invalid_student_number',
@@ -45,6 +46,7 @@ export function formatRowReference({ sheet, row }: TableRow): string {
 function findCorruptionCause(text: string): ProblemCause | null {
   if (DATE_CELL_PATTERN.test(text)) return 'converted_to_date';
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) return 'lost_precision';
+  if (FORMULA_ERROR_PATTERN.test(text)) return 'formula_error';
   return text.includes(REPLACEMENT_CHARACTER) ? 'invalid_text' : null;
 }
 

@@ -1,4 +1,4 @@
-// Reads what read-excel-file does not expose: hidden sheets, extents, merged cells and number formats.
+// Reads what read-excel-file does not expose: hidden sheets, extents, merges, number formats and error cells.
 
 type Attributes = Record<string, string | undefined>;
 
@@ -12,9 +12,11 @@ export interface SheetLayout {
   /** The extent of the cells that have a value. */
   rowCount: number;
   columnCount: number;
+  filledRowCount: number;
   mergedRanges: { start: CellPosition; end: CellPosition }[];
   /** The cells whose number format adds zeros, such as 0000000 or 00.00. */
   paddedCells: (CellPosition & { format: string })[];
+  errorCells: CellPosition[];
 }
 
 const PADDING_FORMAT_PATTERN = /^0+(\.0{1,9})?$/;
@@ -47,13 +49,24 @@ function readNumberFormats(stylesXml: string): string[] {
 }
 
 function readSheetLayout(sheetXml: string, numberFormats: string[], isHidden: boolean): SheetLayout {
-  const layout: SheetLayout = { isHidden, rowCount: 0, columnCount: 0, mergedRanges: [], paddedCells: [] };
-  for (const { r: address = 'A1', s: styleIndex = 0 } of findElements(sheetXml, 'c', { skipsEmpty: true })) {
+  const layout: SheetLayout = {
+    isHidden,
+    rowCount: 0,
+    columnCount: 0,
+    filledRowCount: 0,
+    mergedRanges: [],
+    paddedCells: [],
+    errorCells: [],
+  };
+  for (const cell of findElements(sheetXml, 'c', { skipsEmpty: true })) {
+    const { r: address = 'A1', s: styleIndex = 0, t: cellType } = cell;
     const position = parseAddress(address);
+    if (position.rowIndex >= layout.rowCount) layout.filledRowCount++;
     layout.rowCount = Math.max(layout.rowCount, position.rowIndex + 1);
     layout.columnCount = Math.max(layout.columnCount, position.columnIndex + 1);
     const format = numberFormats[Number(styleIndex)] ?? '';
     if (PADDING_FORMAT_PATTERN.test(format)) layout.paddedCells.push({ ...position, format });
+    if (cellType === 'e') layout.errorCells.push(position);
   }
   for (const { ref: range = '' } of findElements(sheetXml, 'mergeCell')) {
     const [start, end] = range.split(':').map(parseAddress);

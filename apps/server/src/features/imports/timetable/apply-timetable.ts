@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { getLocalDate } from '@campus/domain';
-import type { CampusTime } from '../../../campus-time.ts';
 import type { Database } from '../../../database/schema.ts';
 import { lockActiveArea } from '../../areas/area-service.ts';
 import { reconcileClassEnrollments } from '../../enrollments/enrollment-repository.ts';
@@ -10,6 +9,7 @@ import {
   moveGeneratedSessions,
   reconcileSessions,
 } from '../../schedules/session-generation-repository.ts';
+import type { ImportRequest } from '../import-transaction.ts';
 import type { CoursePlan } from './timetable-plan.ts';
 import { insertLecturers, upsertCourses, upsertSchedules } from './timetable-write-repository.ts';
 
@@ -43,7 +43,7 @@ export async function applyTimetable(
   transaction: Database,
   termId: string,
   plans: CoursePlan[],
-  campusTime: CampusTime,
+  { campusTime, isDryRun }: ImportRequest,
 ): Promise<void> {
   const changedPlans = plans.filter(({ rows }) => rows.some(({ change }) => change !== 'unchanged'));
   if (changedPlans.length === 0) return;
@@ -57,5 +57,7 @@ export async function applyTimetable(
   await insertLecturers(transaction, lecturers);
   await saveSchedules(transaction, changedPlans, campusTime.now);
   await reconcileSessions(transaction, courseIds, campusTime);
+  // Enrolments take half of the time, and a preview does not show them.
+  if (isDryRun) return;
   await reconcileClassEnrollments(transaction, getLocalDate(campusTime.now.getTime(), campusTime.timeZone));
 }

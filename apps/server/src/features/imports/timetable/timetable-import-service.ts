@@ -15,8 +15,9 @@ import { parseTimetableRows } from './timetable-rows.ts';
 export async function importTimetable(
   database: Database,
   termId: string,
-  { content, isDryRun, campusTime }: ImportRequest,
+  request: ImportRequest,
 ): Promise<TimetableImport> {
+  const { content, isDryRun, campusTime } = request;
   const problems: ProblemLists = { errors: [], warnings: [] };
   const fileRows = parseTimetableRows(await readTable(content, 'timetable', problems), problems);
 
@@ -25,7 +26,7 @@ export async function importTimetable(
     const listedCourses = groupCourses(await resolveReferences(transaction, fileRows, problems), problems);
     const plans = planTimetable(listedCourses, await listStoredCourses(transaction, termId));
     // A dry run applies the plans too, so that its sessionCount comes from the real session generator.
-    if (problems.errors.length === 0) await applyTimetable(transaction, termId, plans, campusTime);
+    if (problems.errors.length === 0) await applyTimetable(transaction, termId, plans, request);
 
     const courseIds = plans.map(({ course }) => course.id);
     return {
