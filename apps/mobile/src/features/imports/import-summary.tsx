@@ -11,6 +11,7 @@ import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Statistic } from '../../ui/statistic';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 
 const CHANGES = ['added', 'updated', 'removed', 'unchanged'] as const;
@@ -44,6 +45,7 @@ export function ChangeSummary({
   isImported: boolean;
 }): ReactNode {
   const { t } = useTranslation('imports');
+  const { colors } = useTheme();
   const { formatNumber } = useFormatters();
   const counts = countImportChanges(result.rows);
   const previewStatus = counts.unchanged === result.rows.length ? 'upToDate' : 'ready';
@@ -58,7 +60,11 @@ export function ChangeSummary({
   const content = (
     <>
       <Row gap={12}>
-        {status === 'ready' ? <IconTile icon={Eye} /> : <IconTile icon={CircleCheck} tone="success" />}
+        {status === 'ready' ? (
+          <IconTile icon={Eye} />
+        ) : (
+          <CircleCheck size={40} strokeWidth={1.75} color={colors.success} />
+        )}
         <Column flex={1}>
           <Text variant="heading" role="heading">
             {title}

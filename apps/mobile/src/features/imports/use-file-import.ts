@@ -93,8 +93,12 @@ export function useFileImport(target: ImportTarget): FileImport {
     isImporting: importMutation.isPending,
     previewError: previewMutation.error,
     actionError: pickMutation.error ?? importMutation.error,
-    pickFile: () => pickMutation.mutate(),
+    pickFile() {
+      if (!pickMutation.isPending) pickMutation.mutate();
+    },
     refreshPreview: async () => previewFile(file),
-    startImport: () => file && importMutation.mutate(file),
+    startImport() {
+      if (file) importMutation.mutate(file);
+    },
   };
 }
