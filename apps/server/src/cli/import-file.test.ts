@@ -30,7 +30,12 @@ test('only prints a preview without --apply', async ({ campus, filePath }) => {
 
   const { stdout } = await runImport(campus, 'roster', filePath);
 
-  expect(stdout).toContain('added: "0012345" "Siti"\nRows: 1 added, 0 updated');
+  expect(stdout).toBe(
+    'added: "0012345" "Siti"\n' +
+      'warning: Class is missing, so a new student is enrolled in no course\n' +
+      'Rows: 1 added, 0 updated, 0 removed, 0 unchanged.\n' +
+      'This is a preview. Add --apply to import the file.\n',
+  );
   expect(await listEntries(campus.database)).toEqual([]);
 });
 
