@@ -11,7 +11,7 @@ const BAR_WIDTH_FRACTION = 0.62;
 const HEADROOM_FACTOR = 1.2;
 const MUTED_BAR_ALPHA = '59';
 
-export interface Bar {
+interface Bar {
   value: number;
   valueText: string;
   label: string;

@@ -56,7 +56,7 @@ test('imports: roster', async ({ campus, phone, captureScreen }) => {
 test('imports: timetable', async ({ campus, phone, captureScreen }) => {
   const { t } = phone;
   await phone.launchApp(await createAdministrator(campus), '/admin/imports/timetable');
-  await captureScreen('import-timetable-no-term', t('imports:noTerm.title'));
+  await captureScreen('import-timetable-no-term', t('terms:missing.title'));
 
   const course = await createCourse(campus, { term: await createTerm(campus, { name: 'Genap 2026/2027' }) });
   const area = await createArea(campus);

@@ -1,15 +1,21 @@
-import { execFile } from 'node:child_process';
-import { readFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
+import selfsigned from 'selfsigned';
 import { createTemporaryDirectory } from './temporary-directory.ts';
+
+// The iPAddress tag of an X.509 GeneralName.
+const IP_ADDRESS_TYPE = 7;
 
 /** Creates a self-signed certificate for 127.0.0.1. */
 export async function createCertificate() {
+  const { cert, private: key } = await selfsigned.generate([{ name: 'commonName', value: 'test' }], {
+    algorithm: 'sha256',
+    extensions: [{ name: 'subjectAltName', altNames: [{ type: IP_ADDRESS_TYPE, ip: '127.0.0.1' }] }],
+  });
   const directory = await createTemporaryDirectory();
   const certPath = join(directory, 'cert.pem');
   const keyPath = join(directory, 'key.pem');
-  const options = '-x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  await promisify(execFile)('openssl', ['req', ...options.split(' '), '-out', certPath, '-keyout', keyPath]);
-  return { certPath, keyPath, cert: await readFile(certPath), key: await readFile(keyPath) };
+  await writeFile(certPath, cert);
+  await writeFile(keyPath, key);
+  return { certPath, keyPath, cert: Buffer.from(cert), key: Buffer.from(key) };
 }

@@ -1,10 +1,5 @@
 import * as v from 'valibot';
-import {
-  createRequiredTextSchema,
-  createTextSchema,
-  idSchema,
-  instantSchema,
-} from '../common/field-schemas.ts';
+import { createRequiredTextSchema, idSchema, instantSchema } from '../common/field-schemas.ts';
 
 export const emailSchema = v.pipe(
   createRequiredTextSchema(254),

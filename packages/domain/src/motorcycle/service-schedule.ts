@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
-import { DAY_MS, getLocalDate } from '../common/time.ts';
+import { computeDayDifference } from '../common/date-ranges.ts';
+import { getLocalDate } from '../common/time.ts';
 import { SERVICE_INTERVALS, type TopicId } from './maintenance-topics.ts';
 import type { OdometerReading, ServiceNote } from './motorcycle-records.ts';
 
@@ -45,10 +46,6 @@ export function findHighestReading<Entry extends { odometerKm: number | null }>(
   return readings.sort((first, second) => second.odometerKm - first.odometerKm)[0] ?? null;
 }
 
-function countDays(startDate: string, endDate: string): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
-}
-
 function computeProgress(
   unit: IntervalProgress['unit'],
   elapsedCount: number,
@@ -79,7 +76,11 @@ export function computeServiceSchedule(
   const dueDate = getLocalDate(dueTime.toMillis(), 'utc');
   const riddenKm = odometer && odometerKm !== null ? odometer.odometerKm - odometerKm : null;
 
-  const byTime = computeProgress('day', countDays(date, today), countDays(date, dueDate));
+  const byTime = computeProgress(
+    'day',
+    computeDayDifference(date, today),
+    computeDayDifference(date, dueDate),
+  );
   const byDistance = riddenKm === null ? null : computeProgress('km', riddenKm, distanceKm);
   const progress = byDistance && byDistance.elapsedFraction >= byTime.elapsedFraction ? byDistance : byTime;
   return {

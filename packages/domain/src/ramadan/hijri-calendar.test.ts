@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildOverrides } from '../../test/prayer-fixtures.ts';
-import { listConsecutiveDates } from './date-ranges.ts';
+import { listConsecutiveDates } from '../common/date-ranges.ts';
 import { resolveHijriDate } from './hijri-calendar.ts';
 import { estimateHijriDate } from './umm-al-qura.ts';
 

@@ -1,5 +1,5 @@
+import { clampDate, computeDayDifference } from '../common/date-ranges.ts';
 import { addDays } from '../common/time.ts';
-import { clampDate, computeDayDifference } from './date-ranges.ts';
 import {
   getRamadanDayNumber,
   isDateInPeriod,

@@ -1,4 +1,3 @@
-export * from './date-ranges.ts';
 export * from './hijri-calendar.ts';
 export * from './ramadan-log.ts';
 export * from './ramadan-period.ts';

@@ -1,5 +1,5 @@
+import { listConsecutiveDates } from '../common/date-ranges.ts';
 import { addDays } from '../common/time.ts';
-import { listConsecutiveDates } from './date-ranges.ts';
 import {
   isDateInPeriod,
   isFastingDate,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { computeDayDifference, listConsecutiveDates } from '../common/date-ranges.ts';
 import { createIntegerSchema, dateSchema } from '../common/field-schemas.ts';
 import { addDays } from '../common/time.ts';
-import { computeDayDifference, listConsecutiveDates } from './date-ranges.ts';
 import {
   estimateRamadanBoundary,
   LONG_MONTH_DAY_COUNT,

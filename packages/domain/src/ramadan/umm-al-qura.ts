@@ -1,6 +1,6 @@
 import { gregorianToHijri, hijriToGregorian } from '@tabby_ai/hijri-converter';
+import { clampDate } from '../common/date-ranges.ts';
 import { addDays, getCalendarDate } from '../common/time.ts';
-import { clampDate } from './date-ranges.ts';
 
 export const SHABAN_MONTH = 8;
 export const RAMADAN_MONTH = 9;

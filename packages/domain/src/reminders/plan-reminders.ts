@@ -1,8 +1,8 @@
 import type { AttendanceSession } from '../attendance/session-schemas.ts';
+import { listConsecutiveDates } from '../common/date-ranges.ts';
 import { MINUTE_MS } from '../common/time.ts';
 import { computeCurrentPrayerDay, computePrayerDay, type PrayerDay } from '../prayer/prayer-day.ts';
 import { PRAYER_NAMES, type PrayerTimeName } from '../prayer/prayer-schemas.ts';
-import { listConsecutiveDates } from '../ramadan/date-ranges.ts';
 import { isFastingDate } from '../ramadan/ramadan-period.ts';
 import type { WorshipSettings } from '../ramadan/worship-status.ts';
 import type { ReminderKind, ReminderPreferences, WorshipReminderKind } from './reminder-kinds.ts';

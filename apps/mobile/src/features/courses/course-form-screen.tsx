@@ -1,6 +1,5 @@
 import { courseInputSchema, lateAfterMinutesSchema, type Course } from '@campus/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -15,8 +14,7 @@ import { MutationButton } from '../../ui/mutation-button';
 import { navigateBack } from '../../ui/navigate-back';
 import type { Option } from '../../ui/option-sheet';
 import { QueryScreen } from '../../ui/query-screen';
-import { Screen } from '../../ui/screen';
-import { IconEmblem, StateMessage } from '../../ui/state-message';
+import { MissingTermScreen } from '../terms/missing-term-screen';
 import { useTerms } from '../terms/term-queries';
 import { useCourse, useDeleteCourse, useSaveCourse } from './course-queries';
 
@@ -115,14 +113,7 @@ export function NewCourseScreen(): ReactNode {
         terms.length > 0 ? (
           <CourseForm termOptions={terms.map((term) => ({ value: term.id, label: term.name }))} />
         ) : (
-          <Screen title={t('newCourse')}>
-            <StateMessage
-              graphic={<IconEmblem icon={CalendarRange} />}
-              title={t('noTerms.title')}
-              message={t('noTerms.message')}
-              action={{ label: t('noTerms.action'), onPress: () => router.navigate('/admin/terms/new') }}
-            />
-          </Screen>
+          <MissingTermScreen title={t('newCourse')} />
         )
       }
     </QueryScreen>

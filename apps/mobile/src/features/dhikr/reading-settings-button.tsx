@@ -1,19 +1,16 @@
 import { getBundledDhikr } from '@campus/domain';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { useLocalSetting } from '../../runtime/use-local-setting';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { Row } from '../../ui/layout';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { SwitchRow } from '../../ui/selection-rows';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
+import { Stepper } from '../../ui/stepper';
 import { ThemeProvider } from '../../ui/theme';
 import { DhikrText } from './dhikr-text';
 import { ARABIC_FONT_SIZES, READING_SETTINGS } from './reading-settings';
@@ -28,25 +25,15 @@ function FontSizeStepper({
   const { t } = useTranslation('dhikr');
   const { minimum, maximum, step } = ARABIC_FONT_SIZES;
   return (
-    <Row gap={12}>
-      <IconButton
-        icon={Minus}
-        label={t('reading.smaller')}
-        isTinted
-        isDisabled={value <= minimum}
-        onPress={() => onChange(value - step)}
-      />
-      <Text variant="bodyStrong" style={{ fontVariant: ['tabular-nums'] }}>
-        {value}
-      </Text>
-      <IconButton
-        icon={Plus}
-        label={t('reading.larger')}
-        isTinted
-        isDisabled={value >= maximum}
-        onPress={() => onChange(value + step)}
-      />
-    </Row>
+    <Stepper
+      value={value}
+      valueText={String(value)}
+      minimum={minimum}
+      maximum={maximum}
+      decrementLabel={t('reading.smaller')}
+      incrementLabel={t('reading.larger')}
+      onStep={(direction) => onChange(value + direction * step)}
+    />
   );
 }
 

@@ -1,37 +1,21 @@
 import type { Term } from '@campus/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '../../ui/form/picker-field';
 import { OptionSheet } from '../../ui/option-sheet';
 import { QueryScreen } from '../../ui/query-screen';
-import { Screen } from '../../ui/screen';
-import { IconEmblem, StateMessage } from '../../ui/state-message';
+import { MissingTermScreen } from '../terms/missing-term-screen';
 import { useTerms } from '../terms/term-queries';
 import { ImportScreen } from './import-screen';
-
-function MissingTermScreen(): ReactNode {
-  const { t } = useTranslation('imports');
-  return (
-    <Screen title={t('timetable.title')}>
-      <StateMessage
-        graphic={<IconEmblem icon={CalendarRange} />}
-        title={t('noTerm.title')}
-        message={t('noTerm.message')}
-        action={{ label: t('noTerm.action'), onPress: () => router.navigate('/admin/terms/new') }}
-      />
-    </Screen>
-  );
-}
 
 /** Without the `termId` parameter, it selects the term that starts last. */
 function TermImportScreen({ terms }: { terms: Term[] }): ReactNode {
   const { t } = useTranslation('imports');
   const { termId } = useLocalSearchParams<{ termId?: string }>();
   const term = terms.find(({ id }) => id === termId) ?? terms[0];
-  if (!term) return <MissingTermScreen />;
+  if (!term) return <MissingTermScreen title={t('timetable.title')} />;
   return (
     <ImportScreen key={term.id} target={{ kind: 'timetable', termId: term.id }} subtitle={term.name}>
       <PickerField

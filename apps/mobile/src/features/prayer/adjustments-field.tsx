@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../ui/form/field-frame';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
-import { Stepper } from '../worship/stepper';
+import { Stepper } from '../../ui/stepper';
 
 function formatAdjustment(minutes: number): string {
   if (minutes === 0) return '0';

@@ -16,7 +16,7 @@ import { ListRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
 import { OptionRow, SwitchRow } from '../../ui/selection-rows';
 import { Sheet } from '../../ui/sheet';
-import { Stepper } from '../worship/stepper';
+import { Stepper } from '../../ui/stepper';
 import { formatJuzCount } from './format-juz-count';
 import { useUpdateRamadanDay } from './ramadan-queries';
 

@@ -1,4 +1,11 @@
-import { addDays, DAY_MS, getTasbihDayDate, sumCounts, type TasbihDay } from '@campus/domain';
+import {
+  addDays,
+  computeDayDifference,
+  getTasbihDayDate,
+  listConsecutiveDates,
+  sumCounts,
+  type TasbihDay,
+} from '@campus/domain';
 import { sql, type Insertable } from 'kysely';
 import type { LocalDatabase, LocalTables } from '../../database/local-schema';
 import type { StoredRecord } from '../../sync/record-repository';
@@ -49,9 +56,7 @@ export async function storeDailyTotals(
 
 /** Lists the seven dates that end with `today`, oldest first. */
 export async function listWeekTotals(database: LocalDatabase, today: string): Promise<DailyTotal[]> {
-  const dates = Array.from({ length: WEEK_DAY_COUNT }, (_, index) =>
-    addDays(today, index + 1 - WEEK_DAY_COUNT),
-  );
+  const dates = listConsecutiveDates(addDays(today, 1 - WEEK_DAY_COUNT), WEEK_DAY_COUNT);
   const rows = await database
     .selectFrom('tasbihTotals')
     .select(['date', 'total'])
@@ -78,5 +83,5 @@ export async function readStreakDayCount(database: LocalDatabase, today: string)
     .orderBy('lastDay.date', 'desc')
     .executeTakeFirst();
   if (!streak?.firstDate) return 0;
-  return (Date.parse(streak.lastDate) - Date.parse(streak.firstDate)) / DAY_MS + 1;
+  return computeDayDifference(streak.firstDate, streak.lastDate) + 1;
 }

@@ -32,6 +32,7 @@ const OTHER_LECTURER_RESULTS = {
   'GET /courses': [expect.objectContaining({ name: 'Own course' })],
   'GET /courses/:id': 403,
   'GET /courses/:id/attendance': 403,
+  'GET /courses/:id/report': 403,
   'GET /courses/:id/schedules': 403,
   'GET /courses/:id/sessions': 403,
   'GET /excuses': [],

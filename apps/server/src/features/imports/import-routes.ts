@@ -2,6 +2,7 @@ import {
   idSchema,
   IMPORT_KINDS,
   rosterImportSchema,
+  SPREADSHEET_MIME_TYPES,
   spreadsheetOptionsSchema,
   timetableImportSchema,
 } from '@campus/domain';
@@ -17,6 +18,7 @@ import type { ImportRequest } from './import-transaction.ts';
 import { importRoster } from './roster/roster-import-service.ts';
 import { importTimetable } from './timetable/timetable-import-service.ts';
 
+const multipart = { files: { file: 'application/octet-stream' } };
 const rosterQuerySchema = v.object({ dryRun: v.optional(v.picklist(['true', 'false']), 'false') });
 const timetableQuerySchema = v.object({ ...rosterQuerySchema.entries, termId: idSchema });
 
@@ -28,13 +30,13 @@ export function registerImportRoutes(server: HttpServer, context: ServerContext)
 
   server.post(
     '/imports/roster',
-    { schema: { querystring: rosterQuerySchema, response: { 200: rosterImportSchema } } },
+    { schema: { querystring: rosterQuerySchema, multipart, response: { 200: rosterImportSchema } } },
     async (request) => importRoster(context.database, await readImportRequest(request, request.query.dryRun)),
   );
 
   server.post(
     '/imports/timetable',
-    { schema: { querystring: timetableQuerySchema, response: { 200: timetableImportSchema } } },
+    { schema: { querystring: timetableQuerySchema, multipart, response: { 200: timetableImportSchema } } },
     async (request) => {
       const { termId, dryRun } = request.query;
       return importTimetable(context.database, termId, await readImportRequest(request, dryRun));
@@ -44,7 +46,7 @@ export function registerImportRoutes(server: HttpServer, context: ServerContext)
   for (const kind of IMPORT_KINDS) {
     server.get(
       `/imports/${kind}/template`,
-      { schema: { querystring: spreadsheetOptionsSchema } },
+      { schema: { querystring: spreadsheetOptionsSchema, produces: Object.values(SPREADSHEET_MIME_TYPES) } },
       async ({ query }, reply) => {
         const content = await createTemplate(kind, query);
         return sendSpreadsheet(reply, { baseName: `${kind}-template`, format: query.format, content });

@@ -1,4 +1,4 @@
-import { spreadsheetOptionsSchema } from '@campus/domain';
+import { SPREADSHEET_MIME_TYPES, spreadsheetOptionsSchema } from '@campus/domain';
 import { idParamsSchema, type HttpServer } from '../../http/schema-validation.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { exportCourseReport } from './report-service.ts';
@@ -7,7 +7,13 @@ import { sendSpreadsheet } from './send-spreadsheet.ts';
 export function registerReportRoutes(server: HttpServer, context: ServerContext): void {
   server.get(
     '/courses/:id/report',
-    { schema: { params: idParamsSchema, querystring: spreadsheetOptionsSchema } },
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: spreadsheetOptionsSchema,
+        produces: Object.values(SPREADSHEET_MIME_TYPES),
+      },
+    },
     async (request, reply) =>
       sendSpreadsheet(
         reply,

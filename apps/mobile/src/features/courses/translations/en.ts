@@ -9,11 +9,6 @@ export const en = {
     title: 'No courses found',
     message: 'Importing the timetable creates the courses with all their sessions.',
   },
-  noTerms: {
-    title: 'A term comes first',
-    message: 'A course belongs to a term, which sets its dates.',
-    action: 'Add a term',
-  },
   term: 'Term',
   name: 'Name',
   code: 'Code',

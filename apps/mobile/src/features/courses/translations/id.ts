@@ -11,11 +11,6 @@ export const id: typeof en = {
     title: 'Mata kuliah tidak ditemukan',
     message: 'Impor jadwal kuliah untuk membuat mata kuliah beserta semua sesinya.',
   },
-  noTerms: {
-    title: 'Buat semester dulu',
-    message: 'Mata kuliah berada dalam semester, yang menentukan tanggalnya.',
-    action: 'Tambah semester',
-  },
   term: 'Semester',
   name: 'Nama',
   code: 'Kode',

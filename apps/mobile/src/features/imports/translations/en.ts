@@ -14,11 +14,6 @@ export const en = {
     templateName: 'Timetable-template',
   },
   term: 'Term',
-  noTerm: {
-    title: 'Create a term first',
-    message: 'A timetable needs the term’s dates and holidays to plan its sessions.',
-    action: 'New term',
-  },
   downloadTemplate: 'Download template',
   requiredColumns: 'Required columns',
   optionalColumns: 'Optional columns',

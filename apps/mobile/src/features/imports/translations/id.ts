@@ -14,11 +14,6 @@ export const id: typeof en = {
     templateName: 'Templat-jadwal-kuliah',
   },
   term: 'Semester',
-  noTerm: {
-    title: 'Buat semester dulu',
-    message: 'Jadwal kuliah memerlukan tanggal dan hari libur semester untuk menyusun pertemuannya.',
-    action: 'Semester baru',
-  },
   downloadTemplate: 'Unduh templat',
   requiredColumns: 'Kolom wajib',
   optionalColumns: 'Kolom opsional',

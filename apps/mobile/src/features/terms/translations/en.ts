@@ -3,6 +3,11 @@ export const en = {
   newTerm: 'New term',
   editTerm: 'Edit term',
   saved: 'Term saved',
+  missing: {
+    title: 'A term comes first',
+    message: 'Courses and their sessions need a term’s dates and holidays.',
+    action: 'Add a term',
+  },
   empty: {
     title: 'No terms yet',
     message: 'A term sets the dates on which weekly schedules create sessions.',

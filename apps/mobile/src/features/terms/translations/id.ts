@@ -5,6 +5,11 @@ export const id: typeof en = {
   newTerm: 'Semester baru',
   editTerm: 'Ubah semester',
   saved: 'Semester disimpan',
+  missing: {
+    title: 'Buat semester dulu',
+    message: 'Mata kuliah dan sesinya memerlukan tanggal dan hari libur semester.',
+    action: 'Tambah semester',
+  },
   empty: {
     title: 'Belum ada semester',
     message: 'Semester menentukan rentang tanggal jadwal mingguan membuat sesi.',

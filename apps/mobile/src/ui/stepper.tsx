@@ -1,9 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { IconButton } from '../../ui/icon-button';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import { Text } from './text';
 
 interface StepperProps {
   value: number;
