@@ -1,6 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
+import { USER_DATA_DIRECTORY_NAME } from './native/user-data-directory.ts';
+import { withAndroidAccentColor } from './plugins/with-android-accent-color.ts';
+import { withBackupExclusion } from './plugins/with-backup-exclusion.ts';
+import { DARK_PALETTE, DEEP_COLORS, LIGHT_PALETTE } from './src/ui/tokens.ts';
 
-const BRAND_COLOR = '#16307A';
+const BRAND_COLOR = DEEP_COLORS.attendance;
+const ACCENT_COLORS = { light: LIGHT_PALETTE.attendance, dark: DARK_PALETTE.attendance };
 const appId = process.env.APP_ID ?? 'example.campus.app';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -46,6 +51,11 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.USE_LOCATION_BUTTON',
+      // Maven artifacts declare these: androidx.biometric, firebase-messaging and installreferrer.
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
@@ -71,6 +81,8 @@ const config: ExpoConfig = {
           'Your location is used only to verify attendance and to record your runs.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // Only expo-location/next shows this prompt.
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -86,4 +98,4 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
 };
 
-export default config;
+export default withBackupExclusion(withAndroidAccentColor(config, ACCENT_COLORS), USER_DATA_DIRECTORY_NAME);

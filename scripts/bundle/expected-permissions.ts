@@ -1,4 +1,4 @@
-/** Each Android permission, with the feature that needs it. */
+/** Each Android permission, with the feature that needs it. Gradle adds those of Maven artifacts later. */
 export const ANDROID_PERMISSIONS = {
   ACCESS_COARSE_LOCATION: 'must accompany ACCESS_FINE_LOCATION',
   ACCESS_FINE_LOCATION: 'check-ins and runs',
@@ -17,7 +17,6 @@ export const ANDROID_PERMISSIONS = {
 export const IOS_USAGE_DESCRIPTIONS = {
   NSCameraUsageDescription: 'the attendance photo',
   NSLocalNetworkUsageDescription: 'finding Metro; expo-dev-launcher removes it from release builds',
-  NSLocationTemporaryUsageDescriptionDictionary: 'precise location for check-ins and runs',
   NSLocationWhenInUseUsageDescription: 'check-ins and runs',
   NSPhotoLibraryUsageDescription: 'the profile photo and excuse attachments',
 };

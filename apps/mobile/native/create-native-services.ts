@@ -1,4 +1,4 @@
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import type { DeviceServices } from '../src/device/device-services';
 import { createCameraAdapter } from './camera-adapter';
 import { createRunServices } from './create-run-services';
@@ -16,6 +16,7 @@ import { createSecureStoreAdapter } from './secure-store-adapter';
 import { createShareSheetAdapter } from './share-sheet-adapter';
 import { createSqliteAdapter } from './sqlite-adapter';
 import { createSystemAdapter } from './system-adapter';
+import { USER_DATA_DIRECTORY_NAME } from './user-data-directory';
 
 export function createNativeServices(): DeviceServices {
   return {
@@ -25,7 +26,7 @@ export function createNativeServices(): DeviceServices {
     network: createNetworkAdapter(),
     secureStore: createSecureStoreAdapter(),
     sqlite: createSqliteAdapter(),
-    documentFiles: createFileStoreAdapter(Paths.document),
+    documentFiles: createFileStoreAdapter(new Directory(Paths.document, USER_DATA_DIRECTORY_NAME)),
     cacheFiles: createFileStoreAdapter(Paths.cache),
     location: createLocationAdapter(),
     camera: createCameraAdapter(),
