@@ -26,10 +26,19 @@ async function toLocationAccess(permission: Location.LocationPermissionResponse)
   return permission.ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
 }
 
+async function requestAccess(): Promise<LocationAccess> {
+  const permission = await Location.requestForegroundPermissionsAsync();
+  if (Platform.OS === 'android' && permission.granted && !(await Location.hasServicesEnabledAsync())) {
+    // Shows the system's prompt to turn location on. It rejects if the user declines, and access stays `disabled`.
+    await Location.enableNetworkProviderAsync().catch(() => undefined);
+  }
+  return toLocationAccess(permission);
+}
+
 export function createLocationAdapter(): LocationService {
   return {
     getAccess: async () => toLocationAccess(await Location.getForegroundPermissionsAsync()),
-    requestAccess: async () => toLocationAccess(await Location.requestForegroundPermissionsAsync()),
+    requestAccess,
     openSettings: (restriction) =>
       restriction === 'disabled' && Platform.OS === 'android'
         ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
