@@ -1,9 +1,10 @@
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { FilePicker } from '../src/device/media-services';
 import { PHOTO_OPTIONS } from './camera-adapter';
 import { toDeviceFile } from './file-store-adapter';
-import { moveToTemporaryDirectory } from './temporary-files';
+import { copyToTemporaryDirectory, moveToTemporaryDirectory } from './temporary-files';
 
 /** Both system pickers run in their own process, so neither needs a permission. */
 export function createFilePickerAdapter(): FilePicker {
@@ -23,7 +24,13 @@ export function createFilePickerAdapter(): FilePicker {
     async pickDocument() {
       // No mimeTypes filter, because Android's file providers disagree on the type of a CSV file.
       const { result } = await File.pickFileAsync({ multipleFiles: false });
-      return result && toDeviceFile(result);
+      if (!result) return null;
+      // Android returns the user's own document, and iOS a copy.
+      return toDeviceFile(
+        Platform.OS === 'android'
+          ? await copyToTemporaryDirectory(result)
+          : await moveToTemporaryDirectory(result.uri),
+      );
     },
   };
 }
