@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -23,6 +24,8 @@ export function AppProviders({ runtime, children }: PropsWithChildren<{ runtime:
         <QueryClientProvider client={queryClient}>
           <LanguageProvider>
             <ThemeProvider accent="attendance" isDark={isDark}>
+              {/* Screens apply only the top and bottom insets, so the status bar must not move to a side. */}
+              <StatusBar style={isDark ? 'light' : 'dark'} verticalBarBehaviorIOS="disabled" />
               <KeyboardProvider>
                 <StartupGate>{children}</StartupGate>
               </KeyboardProvider>

@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider, Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/runtime-context';
@@ -15,7 +14,6 @@ export function RootLayout(): ReactNode {
     <NavigationThemeProvider
       value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background: colors.background } }}
     >
-      <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={scope !== null} redirectTo="sign-in">
           <Stack.Screen name="(app)" />

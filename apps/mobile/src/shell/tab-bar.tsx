@@ -43,6 +43,9 @@ export function TabBar({ state, insets, navigateToTab }: BottomTabBarProps): Rea
             key={route.key}
             role="tab"
             aria-selected={isSelected}
+            // The label barely scales, so at large text sizes iOS enlarges it on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(tab.labelKey)}
             onPress={() => navigateToTab(route.key)}
             style={styles.tab}
           >

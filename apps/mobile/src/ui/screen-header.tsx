@@ -6,10 +6,7 @@ import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
-import { GUTTER } from './tokens';
-
-// The header does not scroll, so at the largest text size it must still leave room for the content.
-const MAX_FONT_SCALE = 1.3;
+import { GUTTER, HEADER_MAX_FONT_SCALE } from './tokens';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -22,7 +19,7 @@ export function TabHeader({ title, subtitle, actions }: ScreenHeaderProps): Reac
     <Row gap={8} style={styles.tabHeader}>
       <Column flex={1}>
         {subtitle ? (
-          <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="secondary" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}
@@ -41,11 +38,16 @@ export function StackHeader({ title, subtitle, actions }: ScreenHeaderProps): Re
     <Row gap={4} style={styles.stackHeader}>
       <IconButton icon={ArrowLeft} label={t('back')} onPress={navigateBack} />
       <Column flex={1}>
-        <Text variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

@@ -5,11 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
 import { StackHeader, TabHeader, type ScreenHeaderProps } from './screen-header';
 import { useTheme } from './theme';
-import { GUTTER } from './tokens';
+import { FOCUSED_FIELD_MARGIN, GUTTER } from './tokens';
 import { useRefreshControl } from './use-refresh-control';
-
-// Keeps the focused field's error message visible above the footer.
-const FOCUSED_FIELD_MARGIN = 48;
 
 interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
   /** A tab has a large title and no back button, and the tab bar covers its bottom inset. */

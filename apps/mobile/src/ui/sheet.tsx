@@ -1,14 +1,16 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { GUTTER, RADII } from './tokens';
+import { GUTTER, HEADER_MAX_FONT_SCALE, RADII } from './tokens';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -17,11 +19,13 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** A bottom sheet, open for as long as it is mounted. */
+/** A bottom sheet, open for as long as it is mounted and its screen is focused. */
 export function Sheet({ title, subtitle, footer, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // A Modal has its own window, which would cover a screen that a link or a notification opens.
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent
@@ -30,7 +34,15 @@ export function Sheet({ title, subtitle, footer, onClose, children }: SheetProps
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { backgroundColor: colors.scrim }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, by which the sheet is already padded.
+        keyboardVerticalOffset={-insets.bottom}
+        // A flattened view would not be an ancestor of the element on which VoiceOver's escape gesture starts.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.overlay, { backgroundColor: colors.scrim }]}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -45,16 +57,18 @@ export function Sheet({ title, subtitle, footer, onClose, children }: SheetProps
         >
           <Row gap={8} style={styles.header}>
             <Column flex={1}>
-              <Text variant="heading" role="heading">
+              <Text variant="heading" role="heading" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
                 {title}
               </Text>
-              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+              {subtitle ? (
+                <Text variant="secondary" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+                  {subtitle}
+                </Text>
+              ) : null}
             </Column>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
           {footer && (
             <Column gap={8} style={styles.footer}>
               {footer}
@@ -75,6 +89,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   header: { paddingLeft: GUTTER, paddingRight: 8, paddingVertical: 12 },
-  content: { gap: 16, paddingHorizontal: GUTTER, paddingBottom: 16 },
   footer: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 16 },
 });

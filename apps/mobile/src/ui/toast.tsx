@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { Row } from './layout';
 import { Text } from './text';
 import { ThemeProvider, useTheme } from './theme';
 import { GUTTER, RADII } from './tokens';
@@ -23,15 +23,20 @@ export function showToast(type: ToastType, message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** A toast covers the header's buttons, so a tap dismisses it. */
 function ToastContent({ type, message }: { type: ToastType; message?: string }): ReactNode {
   const { colors } = useTheme();
   const { icon: Icon, color } = APPEARANCES[type];
   if (!message) return null;
   return (
-    <Row role="alert" gap={12} style={[styles.toast, { backgroundColor: colors.surface }]}>
+    <Pressable
+      role="alert"
+      onPress={() => Toast.hide()}
+      style={[styles.toast, { backgroundColor: colors.surface }]}
+    >
       <Icon size={20} color={colors[color]} />
       <Text variant="secondaryStrong">{message}</Text>
-    </Row>
+    </Pressable>
   );
 }
 
@@ -45,16 +50,24 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactNode {
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <ThemeProvider accent="attendance" isDark={!isDark}>
-      <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} onPress={() => Toast.hide()} />
+      <Toast
+        config={TOAST_CONFIG}
+        topOffset={insets.top + 8}
+        animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
+      />
     </ThemeProvider>
   );
 }
 
 const styles = StyleSheet.create({
   toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
     alignSelf: 'stretch',
+    gap: 12,
     marginHorizontal: GUTTER,
     paddingHorizontal: 20,
     paddingVertical: 14,

@@ -68,6 +68,10 @@ export type Spacing = 0 | 4 | 8 | 12 | 16 | 20 | 24 | 32 | 48;
 export const GUTTER: Spacing = 20;
 export const RADII = { thumbnail: 8, input: 12, card: 16, sheet: 24, full: 999 };
 export const TOUCH_TARGET = 48;
+/** Keeps the focused field's error message visible above the keyboard and the footer. */
+export const FOCUSED_FIELD_MARGIN = 48;
+/** A header does not scroll, so at the largest text size it must still leave room for the content. */
+export const HEADER_MAX_FONT_SCALE = 1.3;
 export const DURATIONS_MS = { press: 120, transition: 240 };
 
 export const TEXT_VARIANTS = {
