@@ -1,8 +1,10 @@
+import { MAX_IMPORT_BYTES } from '@campus/domain';
 import type { FastifyRequest } from 'fastify';
 import type * as v from 'valibot';
 import { ApiError } from '../api-error.ts';
 
-const MAX_FILE_BYTES = 10 * 1024 * 1024;
+// An import is the largest file that a route accepts.
+const MAX_FILE_BYTES = MAX_IMPORT_BYTES;
 const LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fieldSize: 16 * 1024, fields: 8 };
 
 export interface MultipartSchema {

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { StatusBadge } from '../../ui/status-badge';
 import { AttendanceStatusBadge } from './attendance-status-badge';
@@ -32,10 +33,10 @@ function SessionBadge({ session, nowMs }: SessionRowProps): ReactNode {
 
 export function SessionRow({ session, nowMs }: SessionRowProps): ReactNode {
   return (
-    <ListRow
-      title={getSessionTitle(session)}
-      subtitle={getSessionSubtitle(session)}
-      badge={<SessionBadge session={session} nowMs={nowMs} />}
-    />
+    <ListRow title={getSessionTitle(session)} subtitle={getSessionSubtitle(session)}>
+      <Row style={{ paddingTop: 8 }}>
+        <SessionBadge session={session} nowMs={nowMs} />
+      </Row>
+    </ListRow>
   );
 }

@@ -15,11 +15,11 @@ import { navigateBack } from '../../ui/navigate-back';
 import { IconEmblem, StateMessage } from '../../ui/state-message';
 import { useTheme } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
-import { STATUS_APPEARANCES } from '../attendance/attendance-status-badge';
 import { useCheckIn } from '../attendance/check-in-queries';
 import type { LocalCheckIn } from '../attendance/check-in-repository';
 import { formatWindow } from '../attendance/session-labels';
 import { useStatusExplanation } from '../attendance/use-status-explanation';
+import { ResultGraphic } from './result-graphic';
 import { StepFrame } from './step-frame';
 
 const UNAVAILABLE_ICONS = { closed: TimerOff, upcoming: Clock, cancelled: Ban };
@@ -35,7 +35,7 @@ function StatusMessage({ checkIn }: { checkIn: LocalCheckIn }): ReactNode {
   const { t } = useTranslation(['checkIn', 'attendance']);
   const { formatDistance } = useFormatters();
   const explainStatus = useStatusExplanation();
-  const graphic = <IconEmblem {...STATUS_APPEARANCES[checkIn.status]} />;
+  const graphic = <ResultGraphic checkIn={checkIn} />;
   if (checkIn.status !== 'accepted')
     return (
       <StateMessage
