@@ -2,6 +2,7 @@ import { SECOND_MS } from '@campus/domain';
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { ApiError } from '../api-error.ts';
+import { getStatementName } from './prepared-query.ts';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 8 * SECOND_MS;
@@ -48,7 +49,7 @@ export function createTimeoutOptions(queryTimeoutMs: number | undefined): Timeou
 
 async function executeQuery(client: pg.PoolClient, text: string, values: unknown[]): Promise<unknown> {
   try {
-    return await client.query(text, values);
+    return await client.query({ name: getStatementName(text), text, values });
   } catch (error) {
     // After a client-side timeout the transaction can still be open, so the pool must not reuse the connection.
     if (!(error instanceof pg.DatabaseError)) void client.end();

@@ -1,4 +1,5 @@
 import type { Expression, ExpressionBuilder, Insertable, SqlBool } from 'kysely';
+import { prepareQuery } from '../../database/prepared-query.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import type { TokenSubject } from './access-token-codec.ts';
 
@@ -53,15 +54,14 @@ export async function isTokenOfDeletedAccount(database: Database, tokenHash: Buf
   return authSession?.userId === null;
 }
 
-export function findActor(database: Database, subject: TokenSubject): Promise<Actor | undefined> {
-  return database
+export const findActor = prepareQuery<TokenSubject, Actor>('find_actor', (database, bind) =>
+  database
     .selectFrom('authSessions')
     .innerJoin('users', 'users.id', 'authSessions.userId')
     .select(['users.id as userId', 'authSessions.id as authSessionId', 'users.isAdmin'])
-    .where('authSessions.id', '=', subject.authSessionId)
-    .where('users.id', '=', subject.userId)
-    .executeTakeFirst();
-}
+    .where('authSessions.id', '=', bind('authSessionId'))
+    .where('users.id', '=', bind('userId')),
+);
 
 export async function deleteAuthSession(database: Database, tokenHash: Buffer): Promise<void> {
   await database

@@ -1,5 +1,5 @@
 import type { CheckInFlag } from '@campus/domain';
-import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../database/schema.ts';
 
 export type CheckInRow = Selectable<Tables['checkIns']> & {
@@ -37,19 +37,6 @@ export function listUserCheckIns(
   if (before)
     query = query.where(sql<boolean>`(taken_at, check_ins.id) < (${new Date(before.takenAt)}, ${before.id})`);
   return query.orderBy('takenAt', 'desc').orderBy('checkIns.id', 'desc').limit(limit).execute();
-}
-
-/** Resolves to false when the id exists, or the user has a check-in for the session that is not rejected. */
-export async function insertCheckIn(
-  database: Database,
-  checkIn: Insertable<Tables['checkIns']>,
-): Promise<boolean> {
-  const result = await database
-    .insertInto('checkIns')
-    .values(checkIn)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return result.numInsertedOrUpdatedRows === 1n;
 }
 
 /** Resolves to false when the check-in already has a thumbnail, or no longer has a photo. */

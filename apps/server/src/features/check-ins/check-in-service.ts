@@ -14,9 +14,9 @@ import { createPage, parseCursor } from '../../database/pagination.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { normalizeJpeg } from '../photos/photo-processing.ts';
 import { storePhoto } from '../photos/photo-service.ts';
-import * as sessionRepository from '../sessions/session-repository.ts';
 import { toCheckIn } from './check-in-mapper.ts';
 import * as checkInRepository from './check-in-repository.ts';
+import { findSubmissionTarget, insertCheckIn } from './submission-repository.ts';
 
 const sortKeySchema = v.object({ takenAt: instantSchema, id: idSchema });
 
@@ -42,14 +42,12 @@ export async function submitCheckIn(
   { submission, photo, receivedAtMs }: CheckInUpload,
 ): Promise<CheckIn> {
   const { id, sessionId } = submission;
-  const storedCheckIn = await findOwnCheckIn(context, userId, id);
+  const target = await findSubmissionTarget(context.database, { id, sessionId, userId });
+  const isNewCheckIn = target?.isCheckInStored === false;
+  const storedCheckIn = isNewCheckIn ? undefined : await findOwnCheckIn(context, userId, id);
   if (storedCheckIn) return storedCheckIn;
 
-  const session = requireFound(
-    await sessionRepository.findUserSession(context.database, sessionId, userId),
-    'session',
-    sessionId,
-  );
+  const session = requireFound(target, 'session', sessionId);
   if (!session.isAdmitted)
     throw new ApiError(
       'not_enrolled',
@@ -77,7 +75,7 @@ export async function submitCheckIn(
     status: 'accepted' as const,
     rejectReason: null,
   };
-  if (await checkInRepository.insertCheckIn(context.database, row)) {
+  if (await insertCheckIn(context.database, row)) {
     return toCheckIn(
       { ...row, areaName: session.areaName, radiusM: session.radiusM },
       context.campusTimeZone,

@@ -1,6 +1,7 @@
 import type { Area } from '@campus/domain';
 import {
   sql,
+  type Expression,
   type Insertable,
   type RawBuilder,
   type Selectable,
@@ -48,7 +49,7 @@ export function findSession(database: Database, id: string): Promise<SessionRow 
 }
 
 /** Holds for a session without a course, and for one in whose course the user is enrolled on its date. */
-function matchAdmittedUser(userId: string): RawBuilder<boolean> {
+export function matchAdmittedUser(userId: string | Expression<string>): RawBuilder<boolean> {
   return sql`(
     attendance_sessions.course_id is null or exists (
       select from enrollments
@@ -56,17 +57,6 @@ function matchAdmittedUser(userId: string): RawBuilder<boolean> {
         and roster_entry_id = (select id from roster_entries where user_id = ${userId})
     )
   )`;
-}
-
-export function findUserSession(
-  database: Database,
-  id: string,
-  userId: string,
-): Promise<(SessionRow & { isAdmitted: boolean }) | undefined> {
-  return selectSessions(database)
-    .select(matchAdmittedUser(userId).as('isAdmitted'))
-    .where('attendanceSessions.id', '=', id)
-    .executeTakeFirst();
 }
 
 export function listUserSessions(

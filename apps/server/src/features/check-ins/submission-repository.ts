@@ -1,0 +1,53 @@
+import type { Circle, TimeWindow } from '@campus/domain';
+import { sql, type Selectable } from 'kysely';
+import { prepareQuery } from '../../database/prepared-query.ts';
+import type { Tables } from '../../database/schema.ts';
+import { matchAdmittedUser } from '../sessions/session-repository.ts';
+
+type NewCheckIn = Omit<Selectable<Tables['checkIns']>, 'thumbnailKey' | 'status' | 'rejectReason'>;
+type SubmissionKeys = Pick<NewCheckIn, 'id' | 'sessionId' | 'userId'>;
+
+/** The session that a check-in is submitted to. */
+interface SubmissionTarget extends Circle, TimeWindow {
+  areaName: string;
+  isCancelled: boolean;
+  isAdmitted: boolean;
+  /** Whether a check-in of any user has the submitted `id`. */
+  isCheckInStored: boolean;
+}
+
+export const findSubmissionTarget = prepareQuery<SubmissionKeys, SubmissionTarget>(
+  'find_submission_target',
+  (database, bind) =>
+    database
+      .selectFrom('attendanceSessions')
+      .innerJoin('areas', 'areas.id', 'attendanceSessions.areaId')
+      .select(['attendanceSessions.lat', 'attendanceSessions.lng', 'attendanceSessions.radiusM'])
+      .select(['startsAt', 'endsAt', 'isCancelled', 'areas.name as areaName'])
+      .select(matchAdmittedUser(bind('userId')).as('isAdmitted'))
+      .select(sql<boolean>`exists (select from check_ins where id = ${bind('id')})`.as('isCheckInStored'))
+      .where('attendanceSessions.id', '=', bind('sessionId')),
+);
+
+/** Resolves to undefined when the id exists, or the user has a check-in for the session that is not rejected. */
+export const insertCheckIn = prepareQuery<NewCheckIn, { id: string }>('insert_check_in', (database, bind) =>
+  database
+    .insertInto('checkIns')
+    .values({
+      id: bind('id'),
+      userId: bind('userId'),
+      sessionId: bind('sessionId'),
+      installationId: bind('installationId'),
+      lat: bind('lat'),
+      lng: bind('lng'),
+      accuracyM: bind('accuracyM'),
+      distanceM: bind('distanceM'),
+      photoKey: bind('photoKey'),
+      photoHash: bind('photoHash'),
+      takenAt: bind('takenAt'),
+      receivedAt: bind('receivedAt'),
+      flags: bind('flags'),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id'),
+);
