@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, FixedOffsetZone, Info, type Zone } from 'luxon';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -32,9 +32,26 @@ export function resolveLocalTime(date: string, time: string, timeZone: string): 
   return requireValid(DateTime.fromISO(`${date}T${time}`, { zone: timeZone })).toJSDate();
 }
 
+const zonesByDay = new Map<string, Zone>();
+
+/** Returns a fixed offset unless clocks change on the UTC day of `timeMs`, because each IANA lookup calls Intl. */
+function getZoneOfDay(timeMs: number, timeZone: string): Zone {
+  const dayStartMs = Math.floor(timeMs / DAY_MS) * DAY_MS;
+  const key = `${timeZone} ${dayStartMs}`;
+  let zone = zonesByDay.get(key);
+  if (!zone) {
+    zone = Info.normalizeZone(timeZone);
+    const offsetMinutes = zone.offset(dayStartMs);
+    if (offsetMinutes === zone.offset(dayStartMs + DAY_MS)) zone = FixedOffsetZone.instance(offsetMinutes);
+    zonesByDay.set(key, zone);
+  }
+  return zone;
+}
+
 /** Formats ISO 8601 with the UTC offset of `timeZone`, so that the reader needs no time zone database. */
 export function formatInstant(instant: Date, timeZone: string): string {
-  return requireValid(DateTime.fromJSDate(instant, { zone: timeZone })).toISO();
+  const zone = getZoneOfDay(instant.getTime(), timeZone);
+  return requireValid(DateTime.fromJSDate(instant, { zone })).toISO();
 }
 
 /** Returns the HH:mm part of an ISO 8601 instant, in the instant's own UTC offset. */
