@@ -1,8 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
-import pLimit from 'p-limit';
+import { createThreadPoolLimit } from '../../thread-pool-limit.ts';
 
-// Hashes share libuv's four threads with file writes. Without a limit, a sign-in burst stalls check-ins.
-const limitConcurrency = pLimit(2);
+const limitConcurrency = createThreadPoolLimit();
 
 /** Hashes with the library's defaults: Argon2id, 19 MiB and 2 iterations, as OWASP recommends. */
 export function hashPassword(password: string): Promise<string> {

@@ -1,7 +1,7 @@
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_SIDE_PX } from '@campus/domain';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError } from '../../api-error.ts';
+import { createThreadPoolLimit } from '../../thread-pool-limit.ts';
 import { readJpegDimensions } from './jpeg-structure.ts';
 
 // 64 megapixels in binary units, because a "64 MP" camera produces 9248 × 6944 pixels.
@@ -9,8 +9,10 @@ const MAX_PIXEL_COUNT = 64 * 1024 * 1024;
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
-// Decoding shares libuv's four threads with password hashes and photo writes.
-const limitConcurrency = pLimit(1);
+const limitConcurrency = createThreadPoolLimit();
+
+// Each photo is decoded once, so libvips's operation cache would only hold memory.
+sharp.cache(false);
 
 /** Re-encodes an image as an upright JPEG without metadata, or throws `invalid_photo`. */
 export function resizePhoto(image: Buffer, longSidePx: number): Promise<Buffer> {
