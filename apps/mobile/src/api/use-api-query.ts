@@ -8,6 +8,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type * as v from 'valibot';
 import { useUserScope } from '../runtime/runtime-context';
 import type { ApiClient } from './api-client';
@@ -21,19 +22,21 @@ interface ApiQueryOptions<Result> extends Pick<HttpRequest, 'path' | 'query'> {
   refetchIntervalMs?: number;
 }
 
-function toQueryOptions({ resource, path, query, isEnabled, refetchIntervalMs }: ApiQueryOptions<unknown>): {
+function useQueryOptions({ resource, path, query, isEnabled, refetchIntervalMs }: ApiQueryOptions<unknown>): {
   queryKey: QueryKey;
   enabled?: boolean;
   refetchInterval?: number;
 } {
-  return { queryKey: [resource, path, query], enabled: isEnabled, refetchInterval: refetchIntervalMs };
+  // A covered screen stays mounted and would keep polling.
+  const refetchInterval = useIsFocused() ? refetchIntervalMs : undefined;
+  return { queryKey: [resource, path, query], enabled: isEnabled, refetchInterval };
 }
 
 /** Reads from the server, for a screen that needs a connection. */
 export function useApiQuery<Result>(options: ApiQueryOptions<Result>): UseQueryResult<Result> {
   const { api } = useUserScope();
   const { path, query, schema } = options;
-  return useQuery({ ...toQueryOptions(options), queryFn: () => api.requestJson({ path, query }, schema) });
+  return useQuery({ ...useQueryOptions(options), queryFn: () => api.requestJson({ path, query }, schema) });
 }
 
 /** Reads a list page by page. `schema` describes one item, and `data` holds the items of all loaded pages. */
@@ -41,7 +44,7 @@ export function usePagedApiQuery<Item>(options: ApiQueryOptions<Item>): UseInfin
   const { api } = useUserScope();
   const { path, query, schema } = options;
   return useInfiniteQuery({
-    ...toQueryOptions(options),
+    ...useQueryOptions(options),
     queryFn: ({ pageParam }) =>
       api.requestJson({ path, query: { ...query, cursor: pageParam } }, createPageSchema(schema)),
     initialPageParam: null as string | null,

@@ -10,6 +10,7 @@ interface MenuRowProps {
   icon: LucideIcon;
   title: string;
   subtitle?: string;
+  trailing?: ReactNode;
 }
 
 export function LinkRow({ icon, href, ...props }: MenuRowProps & { href: string }): ReactNode {

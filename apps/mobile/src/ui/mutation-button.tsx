@@ -5,7 +5,7 @@ import { ErrorNotice } from './notice';
 import { showToast } from './toast';
 import { useConfirmation, type ConfirmationOptions } from './use-confirmation';
 
-interface MutationButtonProps<Result> extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
+export interface MutationButtonProps<Result> extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
   mutation: UseMutationResult<Result, Error, void>;
   /** Asks first. The confirming button takes this button's label. */
   confirmation?: Omit<ConfirmationOptions, 'confirmLabel'>;

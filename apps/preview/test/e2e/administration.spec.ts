@@ -59,6 +59,19 @@ test('cancelling a session marks it as cancelled', async ({ campus, phone }) => 
   await expect(phone.getText('Cancelled')).toBeVisible();
 });
 
+test('cancelling an edited session does not ask about discarding', async ({ campus, phone }) => {
+  const session = await createSession(campus);
+  await phone.launchApp(await createAdministrator(campus), `/admin/sessions/${session.id}`);
+  await phone.pressButton('Edit session');
+  await phone.pickDateTime('End', '11:00');
+
+  await phone.pressButton('Cancel session');
+  await phone.answerDialog('Cancel session');
+
+  await expect(phone.getText('Cancelled')).toBeVisible();
+  await expect(phone.page.getByRole('alertdialog')).toBeHidden();
+});
+
 test('rejecting a check-in stores the reason', async ({ campus, phone }) => {
   const session = await createSession(campus);
   const student = await createUser(campus, { fullName: 'Budi Santoso' });

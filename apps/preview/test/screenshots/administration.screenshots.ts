@@ -17,6 +17,8 @@ test('admin: areas', async ({ campus, phone, captureScreen }) => {
   await phone.pressButton(t('save'));
   await captureScreen('admin-area-errors', t('coordinates.rule'));
   for (const area of DEMO_AREAS) await createArea(campus, { ...area, active: area !== DEMO_AREAS.at(-1) });
+  await phone.restartApp('/admin');
+  await captureScreen('admin-setup', t('done'));
   await phone.restartApp('/admin/areas');
   await captureScreen('admin-areas', 'Engineering Hall');
   await phone.pressRow('Engineering Hall');

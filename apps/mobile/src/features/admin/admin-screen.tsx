@@ -4,6 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
@@ -15,6 +16,10 @@ import { ListGroup } from '../../ui/list-group';
 import { LinkRow } from '../../ui/menu-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { StatusBadge } from '../../ui/status-badge';
+import { useStaffExcuses } from '../excuses/excuse-queries';
+import { useLinkRequestCounts } from '../roster-links/link-queries';
+import { SetupChecklist } from './setup-checklist';
 import { TodaySummaryCard } from './today-summary-card';
 
 const MENU_ICONS = {
@@ -30,7 +35,26 @@ const MENU_ICONS = {
   usage: ChartColumn,
 };
 
-function Menu({ names }: { names: (keyof typeof MENU_ICONS)[] }): ReactNode {
+type MenuName = keyof typeof MENU_ICONS;
+type BadgeLabels = Partial<Record<MenuName, string>>;
+
+/** `count` covers the loaded pages, so a further page adds a plus sign. */
+function formatPendingCount(count: number | undefined, hasNextPage: boolean): string | undefined {
+  if (!count) return undefined;
+  return hasNextPage ? `${count}+` : String(count);
+}
+
+function usePendingCountLabels(): BadgeLabels {
+  const excuses = useStaffExcuses('pending');
+  const classes = useLinkRequestCounts();
+  const linkRequestCount = classes.data?.reduce((sum, { requestCount }) => sum + requestCount, 0);
+  return {
+    excuses: formatPendingCount(excuses.data?.length, excuses.hasNextPage),
+    links: formatPendingCount(linkRequestCount, classes.hasNextPage),
+  };
+}
+
+function Menu({ names, badgeLabels = {} }: { names: MenuName[]; badgeLabels?: BadgeLabels }): ReactNode {
   const { t } = useTranslation('admin');
   return (
     <ListGroup>
@@ -41,6 +65,11 @@ function Menu({ names }: { names: (keyof typeof MENU_ICONS)[] }): ReactNode {
           title={t(`menu.${name}.title`)}
           subtitle={t(`menu.${name}.subtitle`)}
           href={`/admin/${name}`}
+          trailing={
+            badgeLabels[name] ? (
+              <StatusBadge icon={Hourglass} tone="warning" label={badgeLabels[name]} />
+            ) : null
+          }
         />
       ))}
     </ListGroup>
@@ -52,13 +81,15 @@ export function AdminScreen(): ReactNode {
   const { t } = useTranslation('admin');
   const { queryClient } = useUserScope();
   const isAdmin = useUser()?.isAdmin;
+  const badgeLabels = usePendingCountLabels();
   return (
     <Screen
       title={t(isAdmin ? 'title' : 'lecturerTitle')}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <TodaySummaryCard />
-      <Menu names={['courses', 'excuses', 'links', 'hours']} />
+      {isAdmin && <SetupChecklist />}
+      <Menu names={['courses', 'excuses', 'links', 'hours']} badgeLabels={badgeLabels} />
       {isAdmin && (
         <>
           <Section title={t('setup')}>

@@ -18,6 +18,35 @@ async function submitArea({ center = '-6.9, 107.6', radius = '100' }) {
   await pressButton('Save');
 }
 
+describe('the staff menu', () => {
+  const SETUP_ROUTES = { 'GET /admin/courses': buildPage([]), 'GET /admin/areas': buildPage([buildArea()]) };
+
+  test('marks a completed setup step', async () => {
+    await renderAdmin('', SETUP_ROUTES);
+
+    expect(await screen.findByRole('button', { name: 'Add an area Done' })).toBeOnTheScreen();
+  });
+
+  test('a setup step opens its form', async () => {
+    await renderAdmin('', SETUP_ROUTES);
+
+    await pressButton('Add a term');
+
+    expect(await screen.findByRole('heading', { name: 'New term' })).toBeOnTheScreen();
+  });
+
+  test('counts the unconfirmed accounts of all classes', async () => {
+    await renderAdmin('', {
+      'GET /admin/link-requests/classes': buildPage([
+        { classGroup: 'TE-1A', requestCount: 3 },
+        { classGroup: 'TE-1B', requestCount: 4 },
+      ]),
+    });
+
+    expect(await screen.findByRole('button', { name: /^Confirm accounts.* 7$/ })).toBeOnTheScreen();
+  });
+});
+
 describe('the area form without a map', () => {
   test('saves coordinates and a radius typed with Indonesian separators', async () => {
     const { api } = await renderAdmin('areas/new', { 'POST /admin/areas': buildArea() });

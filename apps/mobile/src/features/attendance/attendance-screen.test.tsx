@@ -44,6 +44,15 @@ test('names the next session on a day without any', async () => {
   expect(await screen.findByText('Next: Engineering Hall, Wed, 13 Jan at 08:00')).toBeOnTheScreen();
 });
 
+test('a lecturer sees the open session that they teach', async () => {
+  await renderApp('/', {
+    user: buildUser({ isLecturer: true }),
+    routes: { 'GET /lecturer/sessions': buildPage([buildSession({ courseName: 'Digital Electronics' })]) },
+  });
+
+  expect(await screen.findByRole('button', { name: /^Digital Electronics/ })).toBeOnTheScreen();
+});
+
 test('keeps the sessions visible under the offline banner', async () => {
   const { device } = await renderApp('/', { sessions: [buildSession()] });
   await screen.findByText('Open now');

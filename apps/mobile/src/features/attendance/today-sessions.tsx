@@ -5,6 +5,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
+import { useUser } from '../../runtime/runtime-context';
 import { useLocalSetting } from '../../runtime/use-local-setting';
 import { DeepCard } from '../../ui/card';
 import { IconTile } from '../../ui/icon-tile';
@@ -13,6 +14,7 @@ import { ListGroup } from '../../ui/list-group';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { TodaySummaryCard } from '../admin/today-summary-card';
 import { INTERRUPTED_SESSION_ID } from './interrupted-check-in';
 import { OpenSessionCard } from './open-session-card';
 import { getSessionTitle } from './session-labels';
@@ -54,6 +56,7 @@ export function TodaySessions({
 }: PropsWithChildren<{ sessions: AttendanceSession[] }>): ReactNode {
   const { t } = useTranslation('attendance');
   const { nowMs, today } = useCampusTime();
+  const isLecturer = useUser()?.isLecturer;
   const [interruptedSessionId] = useLocalSetting(INTERRUPTED_SESSION_ID);
 
   const todaySessions = sessions.filter((session) => session.date === today);
@@ -82,7 +85,8 @@ export function TodaySessions({
       {openSessions.map((session) => (
         <OpenSessionCard key={session.id} session={session} nowMs={nowMs} />
       ))}
-      {openSessions.length === 0 && (
+      {isLecturer && <TodaySummaryCard />}
+      {openSessions.length === 0 && !isLecturer && (
         <NoOpenSessionCard hasSessionsToday={todaySessions.length > 0} nextSession={nextSession} />
       )}
       {children}

@@ -17,7 +17,8 @@ async function startFlow(conditions = {}) {
     listeners.add(listener);
     return () => listeners.delete(listener);
   };
-  const flow = createCheckInFlow({ device, area: AREA, recordCameraState: async () => undefined });
+  const recordCameraState = vi.fn();
+  const flow = createCheckInFlow({ device, area: AREA, recordCameraState });
   flow.locateUser();
   await vi.advanceTimersByTimeAsync(0);
 
@@ -32,7 +33,7 @@ async function startFlow(conditions = {}) {
     await vi.advanceTimersByTimeAsync(0);
   }
 
-  return { device, flow, listeners, emitFix, getState: flow.store.getState };
+  return { device, flow, listeners, emitFix, recordCameraState, getState: flow.store.getState };
 }
 
 test('ignores a fix 1 km away with an accuracy of 900 m, and uses the next one', async () => {
@@ -97,4 +98,17 @@ test('does not open the camera after it was aborted', async () => {
   await vi.advanceTimersByTimeAsync(5 * SECOND_MS);
 
   expect(device.hardware.cameraLaunchCount).toBe(0);
+});
+
+test('the camera stays recorded as open if the screen is destroyed beneath it', async () => {
+  const { device, flow, emitFix, recordCameraState } = await startFlow();
+  device.camera.takePhoto = async () => {
+    flow.abort();
+    return { status: 'cancelled' };
+  };
+
+  await emitFix({ distanceM: 40 });
+  await vi.runAllTimersAsync();
+
+  expect(recordCameraState).toHaveBeenLastCalledWith(true);
 });

@@ -96,8 +96,9 @@ export function createCheckInFlow({
     setState({ step: 'insideArea', fix });
     await recordCameraState(true);
     const result = await camera.takePhoto().catch(() => ({ status: 'unavailable' as const }));
-    await recordCameraState(false);
+    // Android can destroy the screen and keep the process. The recorded state then offers to continue the check-in.
     if (controller.signal.aborted) return;
+    await recordCameraState(false);
 
     if (result.status === 'captured') photo = { uri: result.uri, takenAtMs: clock.getNowMs() };
     // A cancelled retake returns to the preview of the earlier photo.

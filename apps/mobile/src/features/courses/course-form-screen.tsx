@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { FieldPair } from '../../ui/form/field-pair';
-import { FormScreen } from '../../ui/form/form-containers';
+import { FormExitButton, FormScreen } from '../../ui/form/form-containers';
 import { createOptionalIntegerTextSchema } from '../../ui/form/integer-text-schemas';
 import { NumberField } from '../../ui/form/number-field';
 import { SelectField } from '../../ui/form/select-field';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { MutationButton } from '../../ui/mutation-button';
 import { navigateBack } from '../../ui/navigate-back';
 import type { Option } from '../../ui/option-sheet';
 import { QueryScreen } from '../../ui/query-screen';
@@ -26,7 +25,7 @@ const courseFormSchema = v.object({
 function DeleteCourseButton({ course }: { course: Course }): ReactNode {
   const { t } = useTranslation('courses');
   return (
-    <MutationButton
+    <FormExitButton
       label={t('deletion.action')}
       variant="destructive"
       mutation={useDeleteCourse(course.id)}

@@ -6,9 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../ui/form/date-time-field';
 import { FieldPair } from '../../ui/form/field-pair';
-import { FormScreen } from '../../ui/form/form-containers';
+import { FormExitButton, FormScreen } from '../../ui/form/form-containers';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { MutationButton } from '../../ui/mutation-button';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { QueryScreen } from '../../ui/query-screen';
@@ -19,7 +18,7 @@ import { useCancelSession, useSaveSession, useStaffSession } from './staff-sessi
 function CancelSessionButton({ sessionId }: { sessionId: string }): ReactNode {
   const { t } = useTranslation('sessions');
   return (
-    <MutationButton
+    <FormExitButton
       label={t('cancellation.action')}
       icon={Ban}
       variant="destructive"

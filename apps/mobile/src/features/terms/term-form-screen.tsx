@@ -14,12 +14,11 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { DateTimeField } from '../../ui/form/date-time-field';
 import { FieldPair } from '../../ui/form/field-pair';
-import { FormScreen } from '../../ui/form/form-containers';
+import { FormExitButton, FormScreen } from '../../ui/form/form-containers';
 import { createIntegerTextSchema } from '../../ui/form/integer-text-schemas';
 import { NumberField } from '../../ui/form/number-field';
 import { TextField } from '../../ui/form/text-field';
 import { useSchemaForm } from '../../ui/form/use-schema-form';
-import { MutationButton } from '../../ui/mutation-button';
 import { navigateBack } from '../../ui/navigate-back';
 import { QueryItemScreen } from '../../ui/query-screen';
 import { useCampusTime } from '../attendance/upcoming-session-queries';
@@ -36,7 +35,7 @@ const termFormSchema = v.pipe(
 function DeleteTermButton({ term }: { term: Term }): ReactNode {
   const { t } = useTranslation('terms');
   return (
-    <MutationButton
+    <FormExitButton
       label={t('deletion.action')}
       variant="destructive"
       mutation={useDeleteTerm(term.id)}

@@ -40,7 +40,7 @@ function AdminRoleButton({ user, onClose }: UserSheetProps): ReactNode {
   );
 }
 
-function StudentNumberSheet({ user, onClose }: UserSheetProps): ReactNode {
+function StudentNumberSheet({ user, onClose, onSaved }: UserSheetProps & { onSaved: () => void }): ReactNode {
   const { t } = useTranslation(['users', 'auth']);
   const form = useSchemaForm({
     schema: studentNumberChangeSchema,
@@ -54,6 +54,7 @@ function StudentNumberSheet({ user, onClose }: UserSheetProps): ReactNode {
       form={form}
       mutation={useCorrectStudentNumber(user.id)}
       successMessage={t('correction.done')}
+      onSaved={onSaved}
       onClose={onClose}
     >
       <StudentNumberField
@@ -97,7 +98,9 @@ export function UserSheet({ user, onClose }: UserSheetProps): ReactNode {
       {user.hasDuplicateNumber && (
         <Notice icon={Copy} tone="danger" title={t('duplicateNumber')} message={t('duplicateExplanation')} />
       )}
-      {isCorrecting && <StudentNumberSheet user={user} onClose={() => setIsCorrecting(false)} />}
+      {isCorrecting && (
+        <StudentNumberSheet user={user} onSaved={onClose} onClose={() => setIsCorrecting(false)} />
+      )}
     </Sheet>
   );
 }

@@ -1,9 +1,10 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isServerUnavailable } from '../../api/request-error';
 import { Button, type ButtonProps } from '../button';
+import { MutationButton, type MutationButtonProps } from '../mutation-button';
 import { navigateBack } from '../navigate-back';
 import { ErrorNotice } from '../notice';
 import { Screen } from '../screen';
@@ -21,6 +22,8 @@ interface FormProps<Values extends FieldValues, Output, Result> extends PropsWit
   successMessage?: string;
   onSaved?: (result: Result) => void;
 }
+
+const DisableGuardContext = createContext<(() => void) | null>(null);
 
 function SubmitControls<Values extends FieldValues, Output, Result>({
   form,
@@ -73,9 +76,21 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       actions={props.actions}
       footer={<SubmitControls {...props} onSaved={handleSaved} />}
     >
-      {props.children}
+      <DisableGuardContext value={disableGuard}>{props.children}</DisableGuardContext>
     </Screen>
   );
+}
+
+/** A MutationButton in a FormScreen, such as Delete, whose `onSuccess` leaves without asking about unsaved changes. */
+export function FormExitButton<Result>({ onSuccess, ...props }: MutationButtonProps<Result>): ReactNode {
+  const disableGuard = use(DisableGuardContext);
+
+  function handleSuccess(): void {
+    disableGuard?.();
+    onSuccess?.();
+  }
+
+  return <MutationButton {...props} onSuccess={handleSuccess} />;
 }
 
 /** Like FormScreen, for a short form. By default it closes once saved. */

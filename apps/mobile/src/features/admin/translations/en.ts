@@ -4,6 +4,14 @@ export const en = {
   setup: 'Term setup',
   college: 'College',
   today: { sessions: 'Sessions today', open: 'Open now', checkIns: 'Check-ins', action: 'View sessions' },
+  checklist: {
+    title: 'Set up your college',
+    area: 'Add an area',
+    prayer: 'Set the prayer location',
+    term: 'Add a term',
+    roster: 'Import the roster',
+    timetable: 'Import the timetable',
+  },
   menu: {
     courses: { title: 'Courses', subtitle: 'Attendance, timetable and reports' },
     excuses: { title: 'Excuses', subtitle: 'Approve or decline requests' },

@@ -6,6 +6,14 @@ export const id: typeof en = {
   setup: 'Persiapan semester',
   college: 'Kampus',
   today: { sessions: 'Sesi hari ini', open: 'Dibuka', checkIns: 'Presensi', action: 'Lihat sesi' },
+  checklist: {
+    title: 'Siapkan kampus',
+    area: 'Tambah area',
+    prayer: 'Atur lokasi salat',
+    term: 'Tambah semester',
+    roster: 'Impor daftar mahasiswa',
+    timetable: 'Impor jadwal kuliah',
+  },
   menu: {
     courses: { title: 'Mata kuliah', subtitle: 'Kehadiran, jadwal, dan laporan' },
     excuses: { title: 'Izin', subtitle: 'Setujui atau tolak pengajuan' },

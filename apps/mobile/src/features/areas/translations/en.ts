@@ -11,7 +11,7 @@ export const en = {
   },
   name: 'Name',
   radius: 'Radius',
-  radiusHint: 'From 20 to 2,000 m. Indoors, positions are often 30 m off.',
+  radiusHint: 'From 20 to 2,000 m. Indoors, positions are often 30\u00A0m off.',
   centre: 'Centre',
   active: 'Active',
   activeHint: 'A deactivated area takes no new sessions. Those already scheduled stay.',

@@ -13,7 +13,7 @@ export const id: typeof en = {
   },
   name: 'Nama',
   radius: 'Radius',
-  radiusHint: 'Dari 20 sampai 2.000 m. Di dalam gedung, posisi sering meleset 30 m.',
+  radiusHint: 'Dari 20 sampai 2.000 m. Di dalam gedung, posisi sering meleset 30\u00A0m.',
   centre: 'Titik pusat',
   active: 'Aktif',
   activeHint: 'Area nonaktif tidak bisa dipakai untuk sesi baru. Sesi yang sudah terjadwal tetap ada.',
