@@ -1,3 +1,4 @@
+import { createUser } from '../../../server/test/factories/user-factories.ts';
 import { test } from '../support/fixtures.ts';
 
 test('accounts: sign-in and sign-up', async ({ phone, captureScreen }) => {
@@ -23,4 +24,11 @@ test('a link to a page that does not exist', async ({ phone, captureScreen }) =>
   await phone.launchApp(null, '/unknown');
 
   await captureScreen('not-found', phone.t('missingScreen.title'));
+});
+
+test('a screen that throws while rendering', async ({ campus, phone, captureScreen }) => {
+  await phone.page.addInitScript(() => delete Intl.NumberFormat);
+  await phone.launchApp(await createUser(campus), '/run');
+
+  await captureScreen('crash', phone.t('crash.title'));
 });

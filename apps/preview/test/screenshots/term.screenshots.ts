@@ -36,6 +36,17 @@ test('term: a student’s screens', async ({ campus, phone, captureScreen }) => 
   await captureScreen('term-excuse-form', t('excuses:attach'));
 });
 
+test('term: a lecturer’s screens', async ({ campus, phone, captureScreen }) => {
+  const { t } = phone;
+  await launchDemoAccount(campus, phone, 'lecturer', '/');
+  await phone.pressButton(t('admin:lecturerTitle'));
+  await phone.setTime('2027-01-11T13:10:00+07:00');
+
+  await captureScreen('staff-teaching', 'Digital Electronics');
+  await phone.pressButton(t('back'));
+  await captureScreen('staff-attendance', 'Digital Electronics');
+});
+
 test('term: an administrator’s course screens', async ({ campus, phone, captureScreen }) => {
   const { t } = phone;
   await launchDemoAccount(campus, phone, 'admin', '/admin');

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMark } from '../../ui/app-mark';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { DeepThemeProvider, useTheme } from '../../ui/theme';
 import { DEEP_COLORS, GUTTER, RADII } from '../../ui/tokens';
@@ -31,8 +31,10 @@ export function AuthFrame({ title, children }: PropsWithChildren<{ title: string
       >
         <DeepThemeProvider hue="attendance">
           <Column gap={12} justify="flex-end" style={styles.header}>
-            <AppMark size={72} />
-            <Text variant="title">{t('common:appName')}</Text>
+            <Row gap={16}>
+              <AppMark size={64} />
+              <Text variant="title">{t('common:appName')}</Text>
+            </Row>
             <Text color="textSecondary">{t('tagline')}</Text>
           </Column>
         </DeepThemeProvider>

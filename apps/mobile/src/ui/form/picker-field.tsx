@@ -41,7 +41,7 @@ export function PickerField({
           aria-label={`${fieldProps.label}: ${text}`}
           disabled={isDisabled}
           onPress={openPicker}
-          style={[boxStyle, { gap: 8, paddingHorizontal: 16, paddingVertical: 12 }]}
+          style={[boxStyle, { gap: 4, padding: 12, paddingStart: 16, paddingEnd: 8 }]}
         >
           <Text color={valueText ? 'text' : 'textSecondary'} style={{ flex: 1 }}>
             {text}
