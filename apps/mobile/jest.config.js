@@ -3,7 +3,6 @@ const ESM_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
-  '@shopify/flash-list',
   'standard-navigation',
   'lucide-react-native',
   'gifted-charts-core',
@@ -34,4 +33,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 180_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  // With an empty cache, a file's first test transforms the whole app.
+  testTimeout: 300_000,
+  workerIdleMemoryLimit: '1GB',
+};

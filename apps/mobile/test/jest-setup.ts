@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-keyboard-controller', () =>

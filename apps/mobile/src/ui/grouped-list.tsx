@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { Column } from './layout';
 import { Divider } from './list-group';
 import { QueryContent, type QueryState } from './query-content';
@@ -8,6 +7,9 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { GUTTER, RADII } from './tokens';
 import { useRefreshControl } from './use-refresh-control';
+
+// The default of 21 viewports would download a whole class's photos at once.
+const RENDERED_VIEWPORT_COUNT = 7;
 
 export interface ListQuery<Item> extends QueryState<Item[]> {
   hasNextPage?: boolean;
@@ -26,7 +28,10 @@ interface QueryListProps<Item> {
   columnCount?: number;
 }
 
-/** A virtualized list with a query's loading, empty and error states, pull to refresh and paging. */
+/**
+ * A virtualized list with a query's loading, empty and error states, pull to refresh and paging.
+ * It uses FlatList because FlashList 2.3 can throw when `data` shrinks (Shopify/flash-list#2291).
+ */
 export function QueryList<Item>({
   query,
   getKey,
@@ -39,11 +44,13 @@ export function QueryList<Item>({
 }: QueryListProps<Item>): ReactNode {
   const { colors } = useTheme();
   return (
-    <FlashList
+    <FlatList
       data={query.data}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index)}
       numColumns={columnCount}
+      columnWrapperStyle={columnCount ? styles.gridRow : undefined}
+      windowSize={RENDERED_VIEWPORT_COUNT}
       ListHeaderComponent={
         <Column gap={16} style={Boolean(header ?? query.error) && styles.header}>
           {header}
@@ -62,7 +69,6 @@ export function QueryList<Item>({
         query.hasNextPage && !query.isFetchingNextPage ? () => query.fetchNextPage?.() : undefined
       }
       refreshControl={useRefreshControl(query.refetch)}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
@@ -116,6 +122,7 @@ export function GroupedList<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 8 },
+  gridRow: { justifyContent: 'space-between' },
   header: { paddingBottom: 12 },
   footer: { paddingVertical: 12 },
   groupTitle: { paddingBottom: 8 },

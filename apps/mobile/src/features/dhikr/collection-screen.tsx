@@ -4,12 +4,12 @@ import {
   type CollectionId,
   type StepProgress,
 } from '@campus/domain';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { NotFoundScreen } from '../../ui/not-found-screen';
@@ -68,7 +68,7 @@ function CollectionSteps({
         />
       }
     >
-      <FlashList
+      <FlatList
         data={steps}
         keyExtractor={(step) => step.dhikrId}
         renderItem={({ item: step }) => (

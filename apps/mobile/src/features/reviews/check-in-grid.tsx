@@ -24,13 +24,7 @@ export function CheckInGrid({ sessionId, header }: { sessionId: string; header: 
         columnCount={COLUMN_COUNT}
         header={header}
         getKey={(checkIn) => checkIn.id}
-        renderItem={(checkIn, index) => (
-          <CheckInTile
-            checkIn={checkIn}
-            isInFirstColumn={index % COLUMN_COUNT === 0}
-            onPress={() => setSelectedId(checkIn.id)}
-          />
-        )}
+        renderItem={(checkIn) => <CheckInTile checkIn={checkIn} onPress={() => setSelectedId(checkIn.id)} />}
         skeleton={
           <Row justify="space-between">
             <Skeleton width="48%" height={220} radius={RADII.card} />

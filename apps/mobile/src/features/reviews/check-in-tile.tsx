@@ -15,23 +15,15 @@ import { AttendanceStatusBadge } from '../attendance/attendance-status-badge';
 
 interface CheckInTileProps {
   checkIn: StaffCheckIn;
-  isInFirstColumn: boolean;
   onPress: () => void;
 }
 
-export function CheckInTile({ checkIn, isInFirstColumn, onPress }: CheckInTileProps): ReactNode {
+export function CheckInTile({ checkIn, onPress }: CheckInTileProps): ReactNode {
   const { t } = useTranslation('reviews');
   const { colors } = useTheme();
   const { formatDistance } = useFormatters();
   return (
-    <Touchable
-      onPress={onPress}
-      style={[
-        styles.tile,
-        isInFirstColumn ? styles.firstColumn : styles.secondColumn,
-        { backgroundColor: colors.surface },
-      ]}
-    >
+    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: colors.surface }]}>
       <PrivatePhoto
         path={`/checkins/${checkIn.id}/thumbnail`}
         label={t('photoOf', { name: checkIn.fullName })}
@@ -54,9 +46,7 @@ export function CheckInTile({ checkIn, isInFirstColumn, onPress }: CheckInTilePr
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, marginBottom: 12, borderRadius: RADII.card, overflow: 'hidden' },
-  firstColumn: { marginRight: 6 },
-  secondColumn: { marginLeft: 6 },
+  tile: { width: '48%', marginBottom: 12, borderRadius: RADII.card, overflow: 'hidden' },
   photo: { aspectRatio: 1 },
   caption: { paddingHorizontal: 12, paddingVertical: 8 },
   badges: { position: 'absolute', top: 8, left: 8, right: 8 },
