@@ -1,4 +1,4 @@
-import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './schema.ts';
 
 // Kysely passes only the SQL text to the pool, so a leading comment carries the statement's name.
@@ -13,7 +13,7 @@ class Placeholder<Input> {
 }
 
 type ParameterBinder<Input> = <Key extends keyof Input>(key: Key) => RawBuilder<Input[Key]>;
-type PreparedQuery<Input, Row> = (database: Database, input: Input) => Promise<Row | undefined>;
+type PreparedQuery<Input, Row> = (database: Database, input: Input) => Promise<Row[]>;
 
 /** Returns undefined unless `sqlText` comes from `prepareQuery`. */
 export function getStatementName(sqlText: string): string | undefined {
@@ -21,18 +21,18 @@ export function getStatementName(sqlText: string): string | undefined {
 }
 
 /**
- * Returns a function that resolves to the query's first row. Kysely compiles the query once, and PostgreSQL
+ * Returns a function that resolves to the query's rows. Kysely compiles the query once, and PostgreSQL
  * prepares it once for each connection. In `buildQuery`, `bind(key)` stands for `input[key]` of each call.
  */
 export function prepareQuery<Input, Row>(
   name: string,
-  buildQuery: (database: Database, bind: ParameterBinder<Input>) => Compilable<Row>,
+  buildQuery: (database: Database, bind: ParameterBinder<Input>) => CompiledQuery<Row>,
 ): PreparedQuery<Input, Row> {
   const bind: ParameterBinder<Input> = (key) => sql`${new Placeholder<Input>(key)}`;
   let compiledQuery: CompiledQuery<Row> | undefined;
 
   function compileQuery(database: Database): CompiledQuery<Row> {
-    const query = buildQuery(database, bind).compile();
+    const query = buildQuery(database, bind);
     return { ...query, sql: `/* prepared: ${name} */ ${query.sql}` };
   }
 
@@ -42,6 +42,6 @@ export function prepareQuery<Input, Row>(
       parameter instanceof Placeholder ? input[parameter.key as keyof Input] : parameter,
     );
     const { rows } = await database.executeQuery<Row>({ ...compiledQuery, parameters });
-    return rows[0];
+    return rows;
   };
 }

@@ -1,5 +1,5 @@
 import type { Expression, ExpressionBuilder, Insertable, SqlBool } from 'kysely';
-import { prepareQuery } from '../../database/prepared-query.ts';
+import { prepareBatchedLookup } from '../../database/batched-lookup.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import type { TokenSubject } from './access-token-codec.ts';
 
@@ -54,13 +54,13 @@ export async function isTokenOfDeletedAccount(database: Database, tokenHash: Buf
   return authSession?.userId === null;
 }
 
-export const findActor = prepareQuery<TokenSubject, Actor>('find_actor', (database, bind) =>
+export const findActor = prepareBatchedLookup<keyof TokenSubject, Actor>('find_actor', (database, bindId) =>
   database
     .selectFrom('authSessions')
     .innerJoin('users', 'users.id', 'authSessions.userId')
     .select(['users.id as userId', 'authSessions.id as authSessionId', 'users.isAdmin'])
-    .where('authSessions.id', '=', bind('authSessionId'))
-    .where('users.id', '=', bind('userId')),
+    .where('authSessions.id', '=', bindId('authSessionId'))
+    .where('users.id', '=', bindId('userId')),
 );
 
 export async function deleteAuthSession(database: Database, tokenHash: Buffer): Promise<void> {

@@ -1,4 +1,4 @@
-import { hash } from 'node:crypto';
+import { subtle } from 'node:crypto';
 import {
   CHECK_IN_PAGE_SIZE,
   idSchema,
@@ -57,7 +57,12 @@ export async function submitCheckIn(
   const result = validateCheckIn(submission, session, receivedAtMs);
   if (!result.ok) throw new ApiError(result.code, result.message, { details: result.details });
 
-  const photoKey = await storePhoto(context, await normalizeJpeg(photo));
+  const jpeg = await normalizeJpeg(photo);
+  // Unlike crypto.hash, subtle.digest runs off the main thread.
+  const [photoKey, photoHash] = await Promise.all([
+    storePhoto(context, jpeg),
+    subtle.digest('SHA-256', photo),
+  ]);
   const row = {
     id,
     userId,
@@ -68,14 +73,15 @@ export async function submitCheckIn(
     accuracyM: submission.accuracyM,
     distanceM: result.distanceM,
     photoKey,
-    photoHash: hash('sha256', photo, 'buffer'),
+    photoHash: Buffer.from(photoHash),
     takenAt: result.takenAt,
     receivedAt: new Date(receivedAtMs),
     flags: result.flags,
     status: 'accepted' as const,
     rejectReason: null,
   };
-  if (await insertCheckIn(context.database, row)) {
+  const insertedRows = await insertCheckIn(context.database, row);
+  if (insertedRows.length > 0) {
     return toCheckIn(
       { ...row, areaName: session.areaName, radiusM: session.radiusM },
       context.campusTimeZone,

@@ -1,11 +1,11 @@
 import type { Circle, TimeWindow } from '@campus/domain';
 import { sql, type Selectable } from 'kysely';
+import { prepareBatchedLookup } from '../../database/batched-lookup.ts';
 import { prepareQuery } from '../../database/prepared-query.ts';
 import type { Tables } from '../../database/schema.ts';
 import { matchAdmittedUser } from '../sessions/session-repository.ts';
 
 type NewCheckIn = Omit<Selectable<Tables['checkIns']>, 'thumbnailKey' | 'status' | 'rejectReason'>;
-type SubmissionKeys = Pick<NewCheckIn, 'id' | 'sessionId' | 'userId'>;
 
 /** The session that a check-in is submitted to. */
 interface SubmissionTarget extends Circle, TimeWindow {
@@ -16,20 +16,20 @@ interface SubmissionTarget extends Circle, TimeWindow {
   isCheckInStored: boolean;
 }
 
-export const findSubmissionTarget = prepareQuery<SubmissionKeys, SubmissionTarget>(
+export const findSubmissionTarget = prepareBatchedLookup<'id' | 'sessionId' | 'userId', SubmissionTarget>(
   'find_submission_target',
-  (database, bind) =>
+  (database, bindId) =>
     database
       .selectFrom('attendanceSessions')
       .innerJoin('areas', 'areas.id', 'attendanceSessions.areaId')
       .select(['attendanceSessions.lat', 'attendanceSessions.lng', 'attendanceSessions.radiusM'])
       .select(['startsAt', 'endsAt', 'isCancelled', 'areas.name as areaName'])
-      .select(matchAdmittedUser(bind('userId')).as('isAdmitted'))
-      .select(sql<boolean>`exists (select from check_ins where id = ${bind('id')})`.as('isCheckInStored'))
-      .where('attendanceSessions.id', '=', bind('sessionId')),
+      .select(matchAdmittedUser(bindId('userId')).as('isAdmitted'))
+      .select(sql<boolean>`exists (select from check_ins where id = ${bindId('id')})`.as('isCheckInStored'))
+      .where('attendanceSessions.id', '=', bindId('sessionId')),
 );
 
-/** Resolves to undefined when the id exists, or the user has a check-in for the session that is not rejected. */
+/** Resolves to no row when the id exists, or the user has a check-in for the session that is not rejected. */
 export const insertCheckIn = prepareQuery<NewCheckIn, { id: string }>('insert_check_in', (database, bind) =>
   database
     .insertInto('checkIns')
@@ -49,5 +49,6 @@ export const insertCheckIn = prepareQuery<NewCheckIn, { id: string }>('insert_ch
       flags: bind('flags'),
     })
     .onConflict((conflict) => conflict.doNothing())
-    .returning('id'),
+    .returning('id')
+    .compile(),
 );
