@@ -3,6 +3,7 @@ import {
   recordChangesSchema,
   shouldReplaceRecord,
   type PersonalRecord,
+  type RecordChanges,
 } from '@campus/domain';
 import { EXTENDED_TIMEOUT_MS } from '../api/http-transport';
 import type { LocalDatabase } from '../database/local-schema';
@@ -29,31 +30,42 @@ async function mergeRecords(
   if (changes.length > 0) await storeRecords(transaction, kind, changes);
 }
 
+function requestPage({ api }: SyncContext, cursor: string | null): Promise<RecordChanges> {
+  return api.requestJson(
+    { path: '/sync/records', query: { cursor }, timeoutMs: EXTENDED_TIMEOUT_MS },
+    recordChangesSchema,
+  );
+}
+
+async function storePage(context: SyncContext, kinds: RecordKind[], page: RecordChanges): Promise<void> {
+  const kindNames = new Set(page.items.map((record) => record.kind));
+
+  await context.database.transaction().execute(async (transaction) => {
+    for (const name of kindNames) {
+      // A kind from a newer app version is stored too, because the cursor will not return to it.
+      const kind = kinds.find((knownKind) => knownKind.name === name) ?? { name };
+      await mergeRecords(
+        transaction,
+        kind,
+        page.items.filter((record) => record.kind === name),
+      );
+    }
+    await writeSetting(transaction, SYNC_CURSOR, page.endCursor);
+  });
+
+  for (const name of kindNames) context.notifyChange(name);
+}
+
 /** Downloads every change after the stored cursor. Each page commits with its cursor, so a restart continues there. */
 export async function downloadRecords(context: SyncContext, kinds: RecordKind[]): Promise<void> {
-  const { api, database } = context;
-  let cursor = await readSetting(database, SYNC_CURSOR);
-  do {
-    const page = await api.requestJson(
-      { path: '/sync/records', query: { cursor }, timeoutMs: EXTENDED_TIMEOUT_MS },
-      recordChangesSchema,
-    );
-    const kindNames = new Set(page.items.map((record) => record.kind));
-
-    await database.transaction().execute(async (transaction) => {
-      for (const name of kindNames) {
-        // A kind from a newer app version is stored too, because the cursor will not return to it.
-        const kind = kinds.find((knownKind) => knownKind.name === name) ?? { name };
-        await mergeRecords(
-          transaction,
-          kind,
-          page.items.filter((record) => record.kind === name),
-        );
-      }
-      await writeSetting(transaction, SYNC_CURSOR, page.endCursor);
-    });
-
-    for (const name of kindNames) context.notifyChange(name);
-    cursor = page.nextCursor;
-  } while (cursor);
+  let page = await requestPage(context, await readSetting(context.database, SYNC_CURSOR));
+  while (page.nextCursor) {
+    // The next page is in transit while this one is stored.
+    const [nextPage] = await Promise.all([
+      requestPage(context, page.nextCursor),
+      storePage(context, kinds, page),
+    ]);
+    page = nextPage;
+  }
+  await storePage(context, kinds, page);
 }
