@@ -42,5 +42,6 @@ test('uploads a check-in before an older personal record', async ({ campus, stud
   phone.device.setConditions({ isOnline: true });
   await phone.scope.sync.uploadNow();
 
-  expect(phone.requests.slice(0, 2)).toEqual(['POST /checkins', 'POST /sync/records']);
+  const uploads = phone.requests.filter((request) => request !== 'POST /analytics/events');
+  expect(uploads.slice(0, 2)).toEqual(['POST /checkins', 'POST /sync/records']);
 });
