@@ -82,3 +82,12 @@ test.for([
     expect(response.status).toBe(status);
   },
 );
+
+test('forbids HTTP caching of a JSON response', async ({ campus }) => {
+  const student = await createUser(campus);
+  const response = await fetch(`${campus.url}/me`, {
+    headers: { authorization: `Bearer ${student.accessToken}` },
+  });
+
+  expect(response.headers.get('cache-control')).toBe('private, no-store');
+});

@@ -47,6 +47,10 @@ export async function createServer(context: ServerContext, options: HttpOptions 
   addErrorHandling(server);
   await options.registerPlugins?.(server);
   await server.register(helmet);
+  // The app keeps its own cache for each user. A phone's HTTP cache would outlive sign-out.
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'private, no-store');
+  });
   await server.register(multipart);
   if (options.trustedProxy) server.addHook('onRequest', requireHttps);
   addAuthentication(server, context);

@@ -14,12 +14,10 @@ export async function incrementTotal(
     .insertInto('analyticsTotals')
     .values({ ...event, eventCount: 1 })
     .onConflict((conflict) =>
-      conflict
-        .columns(['date', 'name', 'reason'])
-        .doUpdateSet({
-          eventCount: sql`analytics_totals.event_count + 1`,
-          distanceM: sql`analytics_totals.distance_m + excluded.distance_m`,
-        }),
+      conflict.columns(['date', 'name', 'reason']).doUpdateSet({
+        eventCount: sql`analytics_totals.event_count + 1`,
+        distanceM: sql`analytics_totals.distance_m + excluded.distance_m`,
+      }),
     )
     .execute();
 }

@@ -15,6 +15,5 @@ export function sendSpreadsheet(
   return reply
     .type(SPREADSHEET_MIME_TYPES[format])
     .header('content-disposition', `attachment; filename="${baseName.replace(/\W+/g, '-')}.${format}"`)
-    .header('cache-control', 'private, no-store')
     .send(content);
 }
