@@ -70,6 +70,21 @@ export async function upsertRecords(
     .execute();
 }
 
+/** `recordCount` includes tombstones. */
+export function getStorageUsage(
+  database: Database,
+  userId: string,
+): Promise<{ recordCount: number; byteCount: number }> {
+  return database
+    .selectFrom('personalRecords')
+    .select([
+      sql<number>`count(*)`.as('recordCount'),
+      sql<number>`coalesce(sum(byte_count), 0)`.as('byteCount'),
+    ])
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
 /** Stops after the record that reaches `maxByteCount`, so a larger record is still returned. */
 export function listChanges(database: Database, filter: ChangeFilter): Promise<RevisedRecord[]> {
   const changes = database

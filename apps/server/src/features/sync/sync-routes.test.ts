@@ -74,3 +74,27 @@ test.for([{ kind: 'unknown' }, { odometerKm: -1 }])(
     expect((await uploadRecords(campus, student, [createRecord(overrides)])).status).toBe(400);
   },
 );
+
+async function fillQuota(campus, user) {
+  await uploadRecords(campus, user, [createRecord({ id: 'first' }), createRecord({ id: 'second' })]);
+  await campus.database.updateTable('personalRecords').set({ byteCount: 1_100_000_000 }).execute();
+}
+
+test('returns 413 and stores nothing beyond the user’s quota', async ({ campus, student }) => {
+  await fillQuota(campus, student);
+
+  const response = await uploadRecords(campus, student, [createRecord({ id: 'third' })]);
+
+  expect(response.status).toBe(413);
+  expect((await downloadChanges(campus, student, '2')).items).toEqual([]);
+});
+
+test('a user beyond the quota can delete a record', async ({ campus, student }) => {
+  await fillQuota(campus, student);
+
+  const response = await uploadRecords(campus, student, [
+    createRecord({ id: 'first', version: 2, data: null }),
+  ]);
+
+  expect(response.status).toBe(204);
+});

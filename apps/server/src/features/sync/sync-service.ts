@@ -7,11 +7,13 @@ import {
   type RecordVersion,
 } from '@campus/domain';
 import { ApiError } from '../../api-error.ts';
+import type { Database } from '../../database/schema.ts';
 import { parseInput } from '../../parse-input.ts';
 import type { ServerContext } from '../../server-context.ts';
 import * as syncRepository from './sync-repository.ts';
 
 const PAGE_LIMITS = { maxRecordCount: 1000, maxByteCount: 512 * 1024 };
+const USER_QUOTA = { maxRecordCount: 200_000, maxByteCount: 1024 ** 3 };
 
 function getRecordKey({ kind, id }: Pick<PersonalRecord, 'kind' | 'id'>): string {
   return `${kind}/${id}`;
@@ -22,6 +24,16 @@ function parseRecordData(record: PersonalRecord): PersonalRecord {
   if (!dataSchema)
     throw new ApiError('invalid_request', `kind must be a known record kind, received ${record.kind}`);
   return record.data === null ? record : { ...record, data: parseInput(dataSchema, record.data, 'data') };
+}
+
+async function assertWithinQuota(database: Database, userId: string): Promise<void> {
+  const { recordCount, byteCount } = await syncRepository.getStorageUsage(database, userId);
+  const { maxRecordCount, maxByteCount } = USER_QUOTA;
+  if (recordCount > maxRecordCount || byteCount > maxByteCount)
+    throw new ApiError(
+      'payload_too_large',
+      `a user can store ${maxRecordCount} records and ${maxByteCount} bytes, requested ${recordCount} and ${byteCount}`,
+    );
 }
 
 /** Stores each record that wins against its stored version, and ignores the others. Repeating a call changes nothing. */
@@ -54,6 +66,11 @@ export async function saveRecords(
       revision: firstRevision + index,
     }));
     if (changes.length > 0) await syncRepository.upsertRecords(transaction, userId, changes);
+
+    // A user at the quota can still delete stored records.
+    const hasNewRecord = versionsByKey.size > storedVersions.length;
+    if (hasNewRecord || changes.some(({ data }) => data !== null))
+      await assertWithinQuota(transaction, userId);
   });
 }
 
